@@ -1,0 +1,3 @@
+export const bluetooth = {
+  title: 'Trainer and sensors',
+} as const;

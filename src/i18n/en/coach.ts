@@ -1,0 +1,5 @@
+export const coach = {
+  availabilityTitle: 'Training time',
+  eventsTitle: 'Events',
+  rehearsalTitle: 'Race rehearsal',
+} as const;

@@ -1,0 +1,5 @@
+export const deliveries = {
+  title: 'Connected services',
+  routesTitle: 'Import from route service',
+  privacyTitle: 'Privacy',
+} as const;

@@ -1,0 +1,3 @@
+export const desktop = {
+  title: 'Desktop',
+} as const;

@@ -1,0 +1,5 @@
+export const ride = {
+  indoorTitle: 'Indoor ride',
+  outdoorTitle: 'Outdoor ride',
+  summaryTitle: 'Ride summary',
+} as const;

@@ -1,0 +1,3 @@
+export const rideFiles = {
+  title: 'Import rides',
+} as const;

@@ -1,0 +1,82 @@
+export const rider = {
+  weight: 'Weight',
+  ftp: 'FTP',
+  ftpOptionalHint:
+    'Optional. The power that you can hold for an hour. Leave it empty and your rides will estimate it.',
+  ftpEditHint: 'A new value applies from today. Earlier rides keep the one that they were ridden with.',
+  maxHr: 'Max HR',
+  maxHrHint: 'The highest heart rate that you have seen in an all-out effort.',
+  unknownMaxHr: 'Not sure? Estimate it',
+  age: 'Age',
+  ageHint: 'Fills in 208 − 0.7 × age. Your own may differ by 10 beats, and you can change it later.',
+  units: 'Units',
+  metric: 'Metric',
+  imperial: 'Imperial',
+  settingsTitle: 'Weight, FTP and heart rate',
+  saved: 'Saved',
+  ftpLog: 'FTP history',
+  ftpSources: { manual: 'Entered by you', ramp_test: 'Ramp test', estimate: 'From your rides' },
+  removeFtp: 'Delete the entry of {{date}}',
+  removeFtpTitle: 'Delete this entry?',
+  removeFtpBody: 'Rides that are already saved keep their load.',
+} as const;
+
+export const onboarding = {
+  tagline: 'Trainer, ride recorder and coach. No account, and it works offline.',
+  step: 'Step {{step}} of {{total}}',
+  aboutYou: 'About you',
+  bluetooth: {
+    title: 'Connect your trainer',
+    body: 'Cobblewatt uses Bluetooth to read your trainer and sensors, and to set gradient and road surface. You can also allow it before your first ride.',
+  },
+  health: {
+    title: 'Add rides to your health app',
+    body: 'Each ride can be written to this phone’s health store. Cobblewatt reads nothing from it. You can also allow it later in Profile.',
+  },
+} as const;
+
+export const bikes = {
+  title: 'Bikes',
+  bike: 'Bike',
+  noBike: 'No bike',
+  rideType: 'Ride type',
+  add: 'Add bike',
+  edit: 'Edit bike',
+  emptyTitle: 'No bikes yet',
+  emptyBody: 'Add a bike to pick it after a ride and follow its distance.',
+  ebike: 'E-bike',
+  ebikeHint: 'Its rides upload as e-bike rides, and its watts never become bests.',
+  archived: 'Archived',
+  archivedHint: 'Keeps its rides, and is no longer offered for new ones.',
+  usage_one: '{{distance}} in {{count}} ride',
+  usage_other: '{{distance}} in {{count}} rides',
+  usage_zero: 'Not ridden yet',
+  delete: 'Delete bike',
+  deleteTitle: 'Delete {{name}}?',
+  deleteBody: 'Its rides stay in History, without a bike.',
+} as const;
+
+export const profile = {
+  riding: 'Riding',
+  data: 'Your data',
+  app: 'App',
+  summary: '{{weight}} · FTP {{ftp}} · max {{maxHr}}',
+  estimated: '{{ftp}} (estimated)',
+  display: 'Theme and units',
+  theme: 'Theme',
+  themes: { dark: 'Dark', black: 'Pure black' },
+  themeHint: 'Pure black saves battery on OLED screens.',
+  unitsHint: 'Distance in {{distance}}, height in {{height}} and weight in {{weight}}.',
+  details: {
+    Bikes: 'Your bikes and their distance',
+    Sensors: 'Pairing, sources and road feel',
+    Workouts: 'Build, import and export',
+    Availability: 'The hours that you have to ride',
+    Services: 'Uploads, routes and the health store',
+    Devices: 'End-to-end encrypted sync',
+    RideImport: 'FIT, TCX, GPX or a ZIP of them',
+    Backup: 'Save, restore or erase everything',
+    Display: 'Dark or pure black, metric or imperial',
+    Privacy: 'What leaves this device, and when',
+  },
+} as const;

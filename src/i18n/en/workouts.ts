@@ -1,0 +1,3 @@
+export const workouts = {
+  title: 'Workouts',
+} as const;

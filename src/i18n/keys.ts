@@ -1,0 +1,4 @@
+import type { ParseKeys } from 'i18next';
+
+export type MessageKey = ParseKeys;
+export type MessageValues = Record<string, string | number>;
