@@ -1,0 +1,35 @@
+import { sum } from '../../utils/numbers';
+
+const FATIGUE_DAYS = 7;
+const FITNESS_DAYS = 42;
+export const CALIBRATION_DAYS = 14;
+
+/** Fitness (CTL) and fatigue (ATL) at the close of a day. */
+export interface Load {
+  ctl: number;
+  atl: number;
+}
+
+export const formOf = ({ ctl, atl }: Load): number => ctl - atl;
+
+export function loadAfterDay({ ctl, atl }: Load, tss: number): Load {
+  return { ctl: ctl + (tss - ctl) / FITNESS_DAYS, atl: atl + (tss - atl) / FATIGUE_DAYS };
+}
+
+/** The load before a rider's first day. Starting from zero would show weeks of fatigue that isn't there. */
+export function startingLoad(dailyTss: readonly number[]): Load {
+  const firstDays = dailyTss.slice(0, CALIBRATION_DAYS);
+  const mean = sum(firstDays) / Math.max(FATIGUE_DAYS, firstDays.length);
+  return { ctl: mean, atl: mean };
+}
+
+/** The closing load of each day, from one TSS per calendar day with rest days as 0. */
+export function loadByDay(dailyTss: readonly number[]): Load[] {
+  let load = startingLoad(dailyTss);
+  return dailyTss.map((tss) => (load = loadAfterDay(load, tss)));
+}
+
+/** The load that the last day of `dailyTss` opens with: the day before's closing values. */
+export function openingLoad(dailyTss: readonly number[]): Load {
+  return dailyTss.slice(0, -1).reduce(loadAfterDay, startingLoad(dailyTss));
+}
