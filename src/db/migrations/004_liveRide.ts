@@ -1,0 +1,6 @@
+export const LIVE_RIDE = `
+CREATE TABLE live_ride (
+  id TEXT PRIMARY KEY,
+  checkpoint TEXT NOT NULL
+)
+`;

@@ -1,0 +1,21 @@
+export const SEASON = `
+CREATE TABLE events (
+  id TEXT PRIMARY KEY,
+  name TEXT NOT NULL,
+  kind TEXT NOT NULL,
+  start_date TEXT NOT NULL,
+  end_date TEXT NOT NULL,
+  priority TEXT NOT NULL,
+  goal TEXT NOT NULL,
+  registered INTEGER NOT NULL,
+  gpx_route_id TEXT
+);
+
+CREATE TABLE blocks (
+  id TEXT PRIMARY KEY,
+  weakness TEXT NOT NULL,
+  start_date TEXT NOT NULL,
+  weeks INTEGER NOT NULL,
+  status TEXT NOT NULL
+)
+`;

@@ -1,0 +1,42 @@
+import type { Stamps } from '../../domain/records/versions';
+import type { Reader, Transaction } from '../database';
+
+export interface StoredVersion {
+  stamps: Stamps;
+  deleted: boolean;
+}
+
+export interface RecordChange {
+  type: string;
+  id: string;
+  /** Rises with every write on this device. */
+  revision: number;
+}
+
+/** The stamps of every record, and the tombstones of those deleted. */
+export const versionRepository = {
+  async get(reader: Reader, type: string, id: string): Promise<StoredVersion | null> {
+    const row = await reader.first<{ stamps: string; deleted: number }>(
+      'SELECT stamps, deleted FROM record_versions WHERE type = ? AND id = ?',
+      [type, id],
+    );
+    return row && { stamps: JSON.parse(row.stamps) as Stamps, deleted: row.deleted === 1 };
+  },
+
+  async put(tx: Transaction, type: string, id: string, { stamps, deleted }: StoredVersion): Promise<void> {
+    await tx.run('INSERT OR REPLACE INTO record_versions (type, id, stamps, deleted) VALUES (?, ?, ?, ?)', [
+      type,
+      id,
+      JSON.stringify(stamps),
+      deleted ? 1 : 0,
+    ]);
+    tx.changed('record_versions');
+  },
+
+  changedSince(reader: Reader, revision: number, limit: number): Promise<RecordChange[]> {
+    return reader.all(
+      'SELECT type, id, revision FROM record_versions WHERE revision > ? ORDER BY revision LIMIT ?',
+      [revision, limit],
+    );
+  },
+};

@@ -1,0 +1,9 @@
+import { workoutSchema, type Workout } from '../../domain/records/workout';
+import { createRecordRepository } from '../recordRepository';
+
+export const workoutLibraryRepository = createRecordRepository<Workout>({
+  type: 'workout',
+  table: 'workouts',
+  schema: workoutSchema,
+  columns: { name: 'plain', purpose: 'plain', createdAt: 'plain', steps: 'json' },
+});

@@ -1,0 +1,5 @@
+import type { Permission } from './system';
+
+export interface BluetoothPorts {
+  radio?: { permission: Permission };
+}

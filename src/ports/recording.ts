@@ -1,0 +1,1 @@
+export type RecordingPorts = object;
