@@ -1,0 +1,23 @@
+import type { CorePorts } from '../../ports/core';
+import { systemClock } from './clock';
+import { systemDevice } from './device';
+import { createFeedback } from './feedback';
+import { systemFiles } from './files';
+import { secureSecrets } from './secrets';
+import { sqliteDriver } from './sqlite';
+import { storedSettings, systemNetwork, systemRandom } from './system';
+
+export function createCoreAdapters(): CorePorts {
+  const hasFilePicker = systemDevice.kind !== 'tv' && systemDevice.kind !== 'watch';
+  return {
+    clock: systemClock,
+    random: systemRandom,
+    sql: sqliteDriver,
+    settings: storedSettings,
+    secrets: secureSecrets,
+    feedback: createFeedback(),
+    network: systemNetwork,
+    device: systemDevice,
+    files: hasFilePicker ? systemFiles : undefined,
+  };
+}

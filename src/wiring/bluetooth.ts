@@ -1,0 +1,7 @@
+import type { Core } from './core';
+
+export type BluetoothParts = object;
+
+export async function wireBluetooth(_app: Core): Promise<BluetoothParts> {
+  return {};
+}

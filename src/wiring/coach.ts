@@ -1,0 +1,7 @@
+import type { Core } from './core';
+
+export type CoachParts = object;
+
+export async function wireCoach(_app: Core): Promise<CoachParts> {
+  return {};
+}

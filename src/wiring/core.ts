@@ -1,0 +1,60 @@
+import type { StoreApi } from 'zustand/vanilla';
+import type { Database } from '../db/database';
+import { openDatabase } from '../db/openDatabase';
+import { explain } from '../i18n/explain';
+import type { Ports } from '../ports';
+import { readInstallation } from '../services/installation';
+import { createNoticeStore, type Notice, type NoticeState } from '../store/noticeStore';
+import { persistedStoresIn, type PersistedStoreFactory } from '../store/persistedStore';
+import { preferencesSchema, type Preferences } from '../store/preferencesStore';
+import { localDateAt, type LocalDate } from '../utils/localDate';
+
+type Cleanup = () => unknown;
+
+/** What every feature is built on. */
+export interface Core {
+  ports: Ports;
+  db: Database;
+  deviceId: string;
+  preferences: StoreApi<Preferences>;
+  notices: StoreApi<NoticeState>;
+  persistedStore: PersistedStoreFactory;
+  today(): LocalDate;
+  /** Shows a toast. */
+  notify(notice: Notice): void;
+  /** Shows an error that no screen is waiting for. */
+  report(error: unknown): void;
+  onStop(cleanup: Cleanup): void;
+  /** Registers what "Erase all data" must undo outside the database and settings, such as secrets. */
+  onErase(cleanup: Cleanup): void;
+  stop(): Promise<void>;
+}
+
+export async function wireCore(ports: Ports, onWaiting: () => void): Promise<Core> {
+  const { clock, settings, sql } = ports;
+  const { deviceId, databaseFile } = await readInstallation(ports);
+  const db = await openDatabase(await sql.open(databaseFile, onWaiting), () => [clock.now(), deviceId]);
+  const notices = createNoticeStore();
+  const notify = (notice: Notice): void => notices.setState({ notice });
+  const report = (error: unknown): void => notify({ kind: 'error', title: explain(error) });
+  const persistedStore = persistedStoresIn(settings, report);
+  const stops: Cleanup[] = [db.close];
+  const erasures: Cleanup[] = [];
+
+  return {
+    ports,
+    db,
+    deviceId,
+    notices,
+    notify,
+    report,
+    persistedStore,
+    preferences: await persistedStore('preferences', preferencesSchema),
+    today: () => localDateAt(clock.now(), clock.utcOffsetMin(clock.now())),
+    onStop: (cleanup) => void stops.unshift(cleanup),
+    onErase: (cleanup) => void erasures.unshift(cleanup),
+    async stop() {
+      for (const cleanup of stops.splice(0)) await cleanup();
+    },
+  };
+}

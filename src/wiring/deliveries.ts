@@ -1,0 +1,7 @@
+import type { Core } from './core';
+
+export type DeliveriesParts = object;
+
+export async function wireDeliveries(_app: Core): Promise<DeliveriesParts> {
+  return {};
+}

@@ -1,0 +1,7 @@
+import type { Core } from './core';
+
+export type HistoryParts = object;
+
+export async function wireHistory(_app: Core): Promise<HistoryParts> {
+  return {};
+}

@@ -1,0 +1,7 @@
+import type { Core } from './core';
+
+export type RecordingParts = object;
+
+export async function wireRecording(_app: Core): Promise<RecordingParts> {
+  return {};
+}

@@ -1,0 +1,7 @@
+import type { Core } from './core';
+
+export type SyncParts = object;
+
+export async function wireSync(_app: Core): Promise<SyncParts> {
+  return {};
+}
