@@ -1,0 +1,25 @@
+import type { ReactNode } from 'react';
+import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import { usePalette } from '../../src/hooks/usePalette';
+import { TYPE, type Tone, type TypeVariant } from '../../src/theme';
+
+export interface TextProps extends NativeTextProps {
+  variant?: TypeVariant;
+  tone?: Tone;
+  centered?: boolean;
+}
+
+export function Text({ variant = 'body', tone = 'text', centered, style, ...rest }: TextProps): ReactNode {
+  const color = usePalette()[tone];
+  return (
+    <NativeText
+      style={[styles.base, TYPE[variant], { color }, centered && styles.centered, style]}
+      {...rest}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  base: { fontVariant: ['tabular-nums'], flexShrink: 1 },
+  centered: { textAlign: 'center' },
+});

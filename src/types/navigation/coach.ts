@@ -1,0 +1,5 @@
+export type CoachParams = {
+  Events: undefined;
+  Rehearsal: { routeId: string };
+  Availability: undefined;
+};

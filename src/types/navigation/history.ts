@@ -1,0 +1,3 @@
+export type HistoryParams = {
+  RideDetail: { rideId: string };
+};

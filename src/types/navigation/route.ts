@@ -1,0 +1,3 @@
+export type RouteParams = {
+  RoutePreview: { routeId: string };
+};

@@ -1,0 +1,5 @@
+export type ServiceParams = {
+  Services: undefined;
+  ServiceRoutes: undefined;
+  Privacy: undefined;
+};

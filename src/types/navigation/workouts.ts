@@ -1,0 +1,3 @@
+export type WorkoutParams = {
+  Workouts: undefined;
+};
