@@ -33,6 +33,26 @@ export const versionRepository = {
     tx.changed('record_versions');
   },
 
+  async unknownFields(reader: Reader, type: string, id: string): Promise<Record<string, unknown>> {
+    const row = await reader.first<{ fields: string }>(
+      'SELECT fields FROM unknown_fields WHERE type = ? AND id = ?',
+      [type, id],
+    );
+    return row ? (JSON.parse(row.fields) as Record<string, unknown>) : {};
+  },
+
+  keepUnknownFields: (
+    tx: Transaction,
+    type: string,
+    id: string,
+    fields: Record<string, unknown>,
+  ): Promise<void> =>
+    tx.run('INSERT OR REPLACE INTO unknown_fields (type, id, fields) VALUES (?, ?, ?)', [
+      type,
+      id,
+      JSON.stringify(fields),
+    ]),
+
   changedSince(reader: Reader, revision: number, limit: number): Promise<RecordChange[]> {
     return reader.all(
       'SELECT type, id, revision FROM record_versions WHERE revision > ? ORDER BY revision LIMIT ?',
