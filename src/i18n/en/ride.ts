@@ -1,3 +1,5 @@
+export * from './rideReport';
+
 export const ride = {
   indoorTitle: 'Indoor ride',
   outdoorTitle: 'Outdoor ride',
