@@ -5,5 +5,12 @@ export const workoutLibraryRepository = createRecordRepository<Workout>({
   type: 'workout',
   table: 'workouts',
   schema: workoutSchema,
-  columns: { name: 'plain', purpose: 'plain', createdAt: 'plain', steps: 'json' },
+  columns: {
+    name: 'plain',
+    purpose: 'plain',
+    guidance: 'plain',
+    ftpW: 'plain',
+    createdAt: 'plain',
+    steps: 'json',
+  },
 });

@@ -1,0 +1,110 @@
+import { memo, useMemo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Line, Path, Rect } from 'react-native-svg';
+import type { WorkoutPlan, WorkoutStep } from '../../src/domain/records/workout';
+import { plannedDurationS } from '../../src/domain/workouts/planLoad';
+import { likelyWattsAt, stepZone } from '../../src/domain/workouts/targets';
+import { usePalette } from '../../src/hooks/usePalette';
+import { useFormat } from '../../src/hooks/usePreferences';
+import { ZONE_COLORS } from '../../src/theme';
+import { Chart, type Plot } from '../charts/Chart';
+
+interface WorkoutProfileProps {
+  plan: Pick<WorkoutPlan, 'name' | 'steps'>;
+  ftpW: number;
+  height?: number;
+  /** Draws the time axis, and a dashed line at FTP. */
+  detailed?: boolean;
+  /** Seconds into the workout. What lies behind the cursor is dimmed. */
+  cursorS?: number;
+}
+
+const GAP = 1;
+const NARROWEST_BAR = 1.5;
+const TICK_SPACINGS_S = [60, 300, 600, 900, 1800, 3600, 7200, 21600];
+const MOST_TICKS = 5;
+
+/** One path for each zone, however many steps there are. */
+const Bars = memo(function Bars({
+  steps,
+  ftpW,
+  plot,
+}: {
+  steps: readonly WorkoutStep[];
+  ftpW: number;
+  plot: Plot;
+}) {
+  const paths = ZONE_COLORS.map(() => '');
+  let startS = 0;
+  for (const step of steps) {
+    const left = plot.x(startS);
+    startS += step.durationS;
+    const right = Math.max(left + NARROWEST_BAR, plot.x(startS) - GAP);
+    const top = (offsetS: number): string => plot.y(likelyWattsAt(step, offsetS, ftpW)).toFixed(1);
+    paths[stepZone(step, ftpW)] +=
+      `M${left.toFixed(1)} ${plot.bottom}V${top(0)}L${right.toFixed(1)} ${top(step.durationS)}V${plot.bottom}Z`;
+  }
+  return paths.map((path, zone) => (path ? <Path key={zone} d={path} fill={ZONE_COLORS[zone]} /> : null));
+});
+
+function timeTicks(totalS: number): number[] {
+  const spacingS = TICK_SPACINGS_S.find((each) => totalS / each < MOST_TICKS) ?? totalS;
+  return Array.from({ length: Math.floor(totalS / spacingS) + 1 }, (_, index) => index * spacingS);
+}
+
+export function WorkoutProfile({
+  plan,
+  ftpW,
+  height = 72,
+  detailed,
+  cursorS,
+}: WorkoutProfileProps): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const palette = usePalette();
+  const { name, steps } = plan;
+  const { totalS, topW } = useMemo(
+    () => ({
+      totalS: plannedDurationS({ steps }),
+      topW: steps.reduce(
+        (top, step) => Math.max(top, likelyWattsAt(step, 0, ftpW), likelyWattsAt(step, step.durationS, ftpW)),
+        ftpW,
+      ),
+    }),
+    [steps, ftpW],
+  );
+
+  return (
+    <Chart
+      label={t('workouts.profile', { name })}
+      height={height}
+      x={{ from: 0, to: totalS, ...(detailed && { ticks: timeTicks(totalS), label: format.duration }) }}
+      y={{ from: 0, to: topW }}
+    >
+      {(plot) => {
+        const cursor = cursorS === undefined ? null : plot.x(Math.min(cursorS, totalS));
+        return (
+          <>
+            <Bars steps={steps} ftpW={ftpW} plot={plot} />
+            {detailed && (
+              <Line
+                x1={0}
+                x2={plot.right}
+                y1={plot.y(ftpW)}
+                y2={plot.y(ftpW)}
+                stroke={palette.muted}
+                strokeDasharray="3 5"
+              />
+            )}
+            {cursor !== null && (
+              <>
+                <Rect width={cursor} height={plot.bottom} fill={palette.card} opacity={0.6} />
+                <Rect x={Math.max(0, cursor - 2)} width={2} height={plot.bottom} fill={palette.text} />
+              </>
+            )}
+          </>
+        );
+      }}
+    </Chart>
+  );
+}

@@ -1,0 +1,11 @@
+export { generateWorkout, variantCount } from './generateWorkout';
+export { plannedDurationS, plannedNp, plannedTss, plannedZoneS } from './planLoad';
+export {
+  GENERATED_DURATION_S,
+  LEVELS,
+  type GeneratedPurpose,
+  type WorkoutRequest,
+  type WorkoutRider,
+} from './request';
+export { effortOf, heartRateRange, stepZone, targetWattsAt, type Effort } from './targets';
+export { isFinishable, lowestWPrimeShare } from './wPrimeBalance';
