@@ -1,7 +1,8 @@
 import { routeSchema, type Route } from '../../domain/records/route';
+import type { Reader } from '../database';
 import { createRecordRepository } from '../recordRepository';
 
-export const routeRepository = createRecordRepository<Route>({
+const routes = createRecordRepository<Route>({
   type: 'route',
   table: 'routes',
   payloadTable: 'route_points',
@@ -18,3 +19,8 @@ export const routeRepository = createRecordRepository<Route>({
     thumbnailSvg: 'plain',
   },
 });
+
+export const routeRepository = {
+  ...routes,
+  list: (reader: Reader): Promise<Route[]> => routes.select(reader, 'ORDER BY created_at DESC, rowid DESC'),
+};

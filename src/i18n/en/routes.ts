@@ -1,3 +1,39 @@
 export const routes = {
   previewTitle: 'Route',
+  emptyTitle: 'No routes yet',
+  emptyBody:
+    'Bring a route from any planner, then feel its hills and gravel on the trainer or follow it outdoors. FIT and TCX courses work too.',
+  emptyBodyWithoutFiles: 'Import from your route service, or pair this device with one that has your routes.',
+  importGpx: 'Import GPX',
+  importFromService: 'Import from route service',
+  importing: 'Importing route',
+  imported_one: 'Route imported',
+  imported_other: '{{count}} routes imported',
+  notImported: '{{fileName}} was not imported.',
+  needsTwoPoints: '{{fileName}} needs at least two track or route points. Waypoints alone make no route.',
+  dismiss: 'Dismiss',
+  figures: '{{distance}} · {{gain}} gain',
+  figuresWithoutElevation: '{{distance}} · No elevation',
+  choose: 'Choose a route',
+  noRoute: 'No route',
+  make: 'Make route',
+  made: 'Added to Routes',
+  viewMade: 'View route',
+  profileLabel: 'Elevation profile: {{gain}} of climbing in {{distance}}',
+} as const;
+
+export const routeFiles = {
+  noTrack: 'No track found',
+  notGpx: 'This is not a GPX file. Choose a GPX route, or a FIT or TCX course.',
+  tooLarge: 'This file is over {{mb}} MB. Export the route with fewer points, or in parts.',
+  impossible:
+    'This file has impossible coordinates. Latitude must be a number within ±90°, and longitude within ±180°.',
+  tooLong: 'This route is longer than {{km, number}} km. Check it for stray points, or split it.',
+} as const;
+
+/** What can be wrong with a file of any kind. */
+export const files = {
+  empty: 'This file is empty. Export or download it again.',
+  cutOff: 'This file is cut off before its end. Export or download it again.',
+  damaged: 'This file is damaged and cannot be read. Export or download it again.',
 } as const;
