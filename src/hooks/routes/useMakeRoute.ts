@@ -1,5 +1,6 @@
 import { useMemo, useState } from 'react';
-import { CHANNELS, type Samples } from '../../domain/samples';
+import { hasReadings } from '../../domain/activity/stretches';
+import type { Samples } from '../../domain/samples';
 import { i18n } from '../../i18n';
 import { useAction, type Action } from '../useAction';
 import { useApp } from '../useApp';
@@ -15,7 +16,7 @@ export function useMakeRoute(name: string, samples: Samples): RouteMaker {
   const { routes, notify } = useApp();
   const [made, setMade] = useState<{ from: Samples; routeId: string } | null>(null);
   return {
-    hasTrack: useMemo(() => samples.lat.some((lat) => lat !== CHANNELS.lat.missing), [samples]),
+    hasTrack: useMemo(() => hasReadings(samples, 'lat'), [samples]),
     routeId: made?.from === samples ? made.routeId : null,
     make: useAction(async () => {
       const route = await routes.fromRide(name.trim() || i18n.t('routes.previewTitle'), samples);

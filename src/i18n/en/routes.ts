@@ -36,4 +36,8 @@ export const files = {
   empty: 'This file is empty. Export or download it again.',
   cutOff: 'This file is cut off before its end. Export or download it again.',
   damaged: 'This file is damaged and cannot be read. Export or download it again.',
+  locked: 'This ZIP file needs a password. Unpack it first, then choose the files inside.',
+  unknownPacking:
+    'This ZIP file uses a rare kind of compression. Unpack it first, then choose the files inside.',
+  tooManyEntries: 'This ZIP file holds more than {{max, number}} files. Split it into smaller ones.',
 } as const;
