@@ -5,6 +5,9 @@ import { usePalette } from '../../src/hooks/usePalette';
 import { RADIUS, tint, type Tone } from '../../src/theme';
 import { Icon, type IconName } from './Icon';
 
+// A thumbnail can arrive in a backup file, and richer SVG could load an image from anywhere.
+const ONE_PATH = /^<svg[^<>(]*><path[^<>(]*\/><\/svg>$/;
+
 interface ThumbnailProps {
   svg: string | null;
   /** Shown where there is nothing to draw. */
@@ -16,7 +19,7 @@ export function Thumbnail({ svg, icon, tone }: ThumbnailProps): ReactNode {
   const color = usePalette()[tone];
   return (
     <View aria-hidden style={[styles.frame, { backgroundColor: tint(color, 0.1) }]}>
-      {svg ? (
+      {svg && ONE_PATH.test(svg) ? (
         <SvgXml xml={svg} width="100%" height="100%" color={color} />
       ) : (
         <Icon name={icon} tone={tone} size={26} />

@@ -3,7 +3,7 @@ import { setImmediate } from 'node:timers/promises';
 import type { DeviceKind } from '../../src/domain/records/ride';
 import type { CorePorts } from '../../src/ports/core';
 import type { PickedFile } from '../../src/ports/files';
-import type { KeyValueStore } from '../../src/ports/system';
+import type { SettingsStorage } from '../../src/ports/system';
 import { createEmitter } from '../../src/utils/emitter';
 import { createVirtualClock, type VirtualClock } from '../core/virtualClock';
 import { createMemoryDisk, type MemoryDisk } from './memoryDisk';
@@ -39,12 +39,13 @@ export function fileOf(name: string, content: string | Uint8Array): PickedFile {
   };
 }
 
-function memoryStore(): KeyValueStore {
+function memoryStore(): SettingsStorage {
   const values = new Map<string, string>();
   return {
     get: async (key) => values.get(key) ?? null,
     set: async (key, value) => void values.set(key, value),
     remove: async (key) => void values.delete(key),
+    clear: async () => values.clear(),
   };
 }
 

@@ -1,14 +1,14 @@
 import type { Clock } from './clock';
 import type { Files } from './files';
 import type { SqlDriver } from './sql';
-import type { Device, Feedback, KeyValueStore, Network, Random } from './system';
+import type { Device, Feedback, KeyValueStore, Network, Random, SettingsStorage } from './system';
 
 /** What every build has. */
 export interface CorePorts {
   clock: Clock;
   random: Random;
   sql: SqlDriver;
-  settings: KeyValueStore;
+  settings: SettingsStorage;
   /** Keys are letters, digits, `.`, `-` and `_`; values stay under 2,048 bytes. */
   secrets: KeyValueStore;
   feedback: Feedback;

@@ -15,6 +15,10 @@ export interface KeyValueStore {
   remove(key: string): Promise<void>;
 }
 
+export interface SettingsStorage extends KeyValueStore {
+  clear(): Promise<void>;
+}
+
 export type Cue = 'pause' | 'resume' | 'lap' | 'countdown' | 'step' | 'alert';
 
 export interface Feedback {

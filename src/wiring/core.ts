@@ -27,6 +27,7 @@ export interface Core {
   onStop(cleanup: Cleanup): void;
   /** Registers what "Erase all data" must undo outside the database and settings, such as secrets. */
   onErase(cleanup: Cleanup): void;
+  prepareErase(): Promise<void>;
   stop(): Promise<void>;
 }
 
@@ -53,6 +54,9 @@ export async function wireCore(ports: Ports, onWaiting: () => void): Promise<Cor
     today: () => localDateAt(clock.now(), clock.utcOffsetMin(clock.now())),
     onStop: (cleanup) => void stops.unshift(cleanup),
     onErase: (cleanup) => void erasures.unshift(cleanup),
+    async prepareErase() {
+      for (const cleanup of erasures) await cleanup();
+    },
     async stop() {
       for (const cleanup of stops.splice(0)) await cleanup();
     },

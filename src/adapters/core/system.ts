@@ -1,12 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getRandomValues, randomUUID } from 'expo-crypto';
 import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
-import type { KeyValueStore, Network, Random } from '../../ports/system';
+import type { Network, Random, SettingsStorage } from '../../ports/system';
 
-export const storedSettings: KeyValueStore = {
+export const storedSettings: SettingsStorage = {
   get: (key) => AsyncStorage.getItem(key),
   set: (key, value) => AsyncStorage.setItem(key, value),
   remove: (key) => AsyncStorage.removeItem(key),
+  clear: () => AsyncStorage.clear(),
 };
 
 export const systemRandom: Random = {
