@@ -1,7 +1,11 @@
+import type { StoreApi } from 'zustand/vanilla';
+import { mapViewSchema, type MapViewSettings } from '../store/mapViewStore';
 import type { Core } from './core';
 
-export type HistoryParts = object;
+export interface HistoryParts {
+  mapView: StoreApi<MapViewSettings>;
+}
 
-export async function wireHistory(_app: Core): Promise<HistoryParts> {
-  return {};
+export async function wireHistory({ persistedStore }: Core): Promise<HistoryParts> {
+  return { mapView: await persistedStore('mapView', mapViewSchema) };
 }

@@ -1,3 +1,15 @@
 export const maps = {
-  title: 'Map',
+  ofCourse: 'Map of the route',
+  ofTrack: 'Map of the ride',
+  waiting: 'Waiting for a position',
+  view: 'Map view',
+  flat: '2D',
+  tilted: '3D',
+  zoomIn: 'Zoom in',
+  zoomOut: 'Zoom out',
+  recentre: 'Recentre',
+  showSatellite: 'Show satellite view',
+  hideSatellite: 'Hide satellite view',
+  noSatellite: 'No satellite imagery',
+  north: 'N',
 } as const;
