@@ -47,7 +47,10 @@ export const NO_TOTALS: OutdoorTotals = {
 export const isGainApproximate = ({ gpsAltitudeS }: OutdoorTotals): boolean =>
   gpsAltitudeS > GPS_ALTITUDE_GRACE_S;
 
-export function countMoment(before: OutdoorTotals, moment: Moment): { totals: OutdoorTotals; sample: Sample } {
+export function countMoment(
+  before: OutdoorTotals,
+  moment: Moment,
+): { totals: OutdoorTotals; sample: Sample } {
   const { timeS, powerW, heartRate, cadence, speedMs, elevationM, position, headingDeg, breakCount } = moment;
   const { placed } = before;
   const hasPaused = before.hasPausedSincePlaced || timeS !== before.nextS;

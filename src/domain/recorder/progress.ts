@@ -92,10 +92,13 @@ export function play(
       progress = obey(progress, entry);
       return [];
     }
-    const { motion, phase, samples: added } =
-      progress.motion.kind === 'indoor'
-        ? rideIndoors(progress.motion, progress.phase, entry, setup, course)
-        : rideOutdoors(progress.motion, progress.phase, entry, fixes);
+    const {
+      motion,
+      phase,
+      samples: added,
+    } = progress.motion.kind === 'indoor'
+      ? rideIndoors(progress.motion, progress.phase, entry, setup, course)
+      : rideOutdoors(progress.motion, progress.phase, entry, fixes);
     progress = { ...progress, motion, phase, clockS: entry.toS, timerS: progress.timerS + added.length };
     return added;
   });

@@ -5,7 +5,15 @@ import { certainBeforeS, type TimedFix } from '../track/track';
 import { startIndoors } from './indoors';
 import { startOutdoors } from './outdoors';
 import { play, startProgress, type Command, type Entry, type Progress } from './progress';
-import { advanceClock, elapsedMs, LATE_FIX_S, startClock, timeFixes, type Instant, type RideClock } from './rideClock';
+import {
+  advanceClock,
+  elapsedMs,
+  LATE_FIX_S,
+  startClock,
+  timeFixes,
+  type Instant,
+  type RideClock,
+} from './rideClock';
 import { NOTHING_SENSED, type Sensed, type Span } from './second';
 import type { RideSetup } from './setup';
 
@@ -51,7 +59,15 @@ export function startRecorder(
 ): Recorder {
   const motion = setup.kind === 'indoor' ? startIndoors(setup, course) : startOutdoors(autoPause);
   const settled = startProgress(motion, isEnduro);
-  return { setup, clock: startClock(now), settled, waiting: [], fixes: [], live: settled, sensed: NOTHING_SENSED };
+  return {
+    setup,
+    clock: startClock(now),
+    settled,
+    waiting: [],
+    fixes: [],
+    live: settled,
+    sensed: NOTHING_SENSED,
+  };
 }
 
 function spansUpTo(fromS: number, nowMs: number, sleptMs: number, sensed: Sensed): Span[] {
@@ -72,7 +88,8 @@ function settleableCount(settled: Progress, waiting: Entry[], fixes: TimedFix[],
   return firstOpen < 0 ? waiting.length : firstOpen;
 }
 
-const hasFinishedRoute = ({ motion }: Progress): boolean => motion.kind === 'indoor' && motion.isRouteFinished;
+const hasFinishedRoute = ({ motion }: Progress): boolean =>
+  motion.kind === 'indoor' && motion.isRouteFinished;
 
 function cueBetween(before: Progress, after: Progress): RecorderCue | null {
   if (after.laps.length > before.laps.length) return 'lap';
@@ -81,7 +98,12 @@ function cueBetween(before: Progress, after: Progress): RecorderCue | null {
   return hasFinishedRoute(after) && !hasFinishedRoute(before) ? 'step' : null;
 }
 
-function transition(before: Recorder, event: RecorderEvent, course: Course | null, isFinal: boolean): Transition {
+function transition(
+  before: Recorder,
+  event: RecorderEvent,
+  course: Course | null,
+  isFinal: boolean,
+): Transition {
   const { setup } = before;
   const { sensed, command } = event;
   const advanced = advanceClock(before.clock, event.now);
@@ -101,7 +123,8 @@ function transition(before: Recorder, event: RecorderEvent, course: Course | nul
     arrived.length > 0 || waiting.length === 0
       ? play(settled, waiting, surroundings)
       : play(before.live, entries, surroundings);
-  const live = progress.laps.length === before.live.laps.length ? { ...progress, laps: before.live.laps } : progress;
+  const live =
+    progress.laps.length === before.live.laps.length ? { ...progress, laps: before.live.laps } : progress;
 
   const unsettled = fixes.filter(({ timeS }) => timeS > lastFixS(settled));
   return {
@@ -118,7 +141,11 @@ export function record(before: Recorder, event: RecorderEvent, course: Course | 
 
 /** Takes up a ride in a new process, whose monotonic clock is unrelated to the last one's. */
 export function recover(found: Recorder, now: Instant, course: Course | null): Transition {
-  const halt: RecorderEvent = { now: found.clock.last, sensed: NOTHING_SENSED, command: { type: 'stayPaused' } };
+  const halt: RecorderEvent = {
+    now: found.clock.last,
+    sensed: NOTHING_SENSED,
+    command: { type: 'stayPaused' },
+  };
   const { recorder, samples } = transition(found, halt, course, true);
   const clock = { ...recorder.clock, last: { ...recorder.clock.last, monotonicMs: now.monotonicMs } };
   const woken = transition({ ...recorder, clock }, { now, sensed: NOTHING_SENSED }, course, true);

@@ -17,7 +17,8 @@ type MotionView = Pick<
 >;
 
 function indoorView(motion: Indoors): MotionView {
-  const { gainM, speedMs, elevationM, position, headingDeg, routeM, gradePct, surface, isRouteFinished } = motion;
+  const { gainM, speedMs, elevationM, position, headingDeg, routeM, gradePct, surface, isRouteFinished } =
+    motion;
   const indoor = { routeM, gradePct, surface, isRouteFinished };
   return { gainM, gainApproximate: false, speedMs, elevationM, position, headingDeg, indoor, outdoor: null };
 }
@@ -76,7 +77,8 @@ export function viewOf({ setup, live, sensed }: Recorder): RideView {
 
 /** A ride lasts until its last counted second or its last lap, not until it is saved. */
 export function factsOf(view: RideView, samples: Samples): RideFacts {
-  const { id, name, startAt, utcOffsetMin, kind, type, device, bikeId, routeId, workoutId, workout } = view.setup;
+  const { id, name, startAt, utcOffsetMin, kind, type, device, bikeId, routeId, workoutId, workout } =
+    view.setup;
   const { distanceM, gainM, gainApproximate, laps } = view;
   const riddenUntilS = samples.length > 0 ? samples.timeS[samples.length - 1] + 1 : 0;
   return {

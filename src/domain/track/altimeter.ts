@@ -44,8 +44,12 @@ const change = (from: number | null, to: number | null): number | null =>
 
 /** One second on. */
 export function readAltitude(before: Altimeter, pressureHpa: number | null, gpsM: number | null): Altimeter {
-  const pressureM = pressureHpa ? [...before.pressureM.slice(1 - MEDIAN_S), pressureAltitudeM(pressureHpa)] : [];
-  const barometerM = pressureHpa ? smoothed(before.barometerM, median(pressureM), BAROMETER_SMOOTHING_S) : null;
+  const pressureM = pressureHpa
+    ? [...before.pressureM.slice(1 - MEDIAN_S), pressureAltitudeM(pressureHpa)]
+    : [];
+  const barometerM = pressureHpa
+    ? smoothed(before.barometerM, median(pressureM), BAROMETER_SMOOTHING_S)
+    : null;
   const barometerRiseM = change(before.barometerM, barometerM);
   const carry = (heightM: number | null): number | null =>
     heightM === null ? null : heightM + (barometerRiseM ?? 0);

@@ -18,7 +18,8 @@ export function climbBy(
 ): Climb {
   const hysteresisM = HYSTERESIS_M[isBarometric ? 'barometer' : 'gps'];
   const offsetM = beforeM + riseM;
-  if (offsetM >= (isClimbing ? 0 : hysteresisM)) return { gainM: gainM + offsetM, isClimbing: true, offsetM: 0 };
+  if (offsetM >= (isClimbing ? 0 : hysteresisM))
+    return { gainM: gainM + offsetM, isClimbing: true, offsetM: 0 };
   if (offsetM <= (isClimbing ? -hysteresisM : 0)) return { gainM, isClimbing: false, offsetM: 0 };
   return { gainM, isClimbing, offsetM };
 }

@@ -3,6 +3,7 @@ import type { Position } from '../../domain/geo';
 import type { RideView } from '../../domain/recorder/rideView';
 import type { RideChoices } from '../../domain/recorder/setup';
 import type { Ride, RideFacts } from '../../domain/records/ride';
+import type { WorkoutPlan } from '../../domain/records/workout';
 import type { Samples } from '../../domain/samples';
 import type { GpsQuality } from '../../domain/track/fix';
 import type { Unsubscribe } from '../../utils/emitter';
@@ -35,6 +36,8 @@ export type StartOptions = Pick<RideChoices, 'kind'> & Partial<RideChoices> & { 
 
 export type SummaryEdits = Partial<Pick<RideFacts, 'name' | 'type' | 'bikeId' | 'laps'>>;
 
+export type DescribeWorkout = (plan: WorkoutPlan, timerS: number) => WorkoutPlan;
+
 /** There is one ride at a time. A command that does not apply to its state does nothing. */
 export interface RecordingService {
   /** Refuses while another ride is unsaved, and outdoors without location, which it asks for. */
@@ -65,6 +68,8 @@ export interface RecordingService {
   keep(key: string, value: unknown): void;
   /** What was last kept under that key for this ride. Parse it: an older release may have written it. */
   kept(key: string): unknown;
+  /** Lets the service that plays the workout say how it was ridden. `draft` and `save` use its answer. */
+  describeWorkoutWith(describe: DescribeWorkout): void;
 
   /** Asks for location and fills `app.gpsPreview` until the result is called. */
   previewGps(): Unsubscribe;
