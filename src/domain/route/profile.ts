@@ -54,3 +54,7 @@ export function profileRuns(course: Course, { fromM, toM }: Section): ProfileRun
   }
   return runs;
 }
+
+export function steepestPct({ segments }: Course): number {
+  return segments.reduce((steepest, { gradePct }) => Math.max(steepest, gradePct), 0);
+}
