@@ -1,7 +1,7 @@
 import type { Surface } from '../records/route';
 
-/** What a paired device is to the rider. Each role holds one device. */
-export const DEVICE_ROLES = ['trainer', 'heartRate', 'powerMeter', 'cadence', 'speed'] as const;
+/** What a paired device is to the rider. Of two that give the same figure, the later is trusted more. */
+export const DEVICE_ROLES = ['trainer', 'powerMeter', 'speedCadence', 'heartRate'] as const;
 export type DeviceRole = (typeof DEVICE_ROLES)[number];
 
 export const FIGURES = ['powerW', 'cadenceRpm', 'heartRateBpm', 'wheelSpeedMs'] as const;
@@ -28,7 +28,8 @@ export type TrainerTarget =
   | { mode: 'released' };
 
 /** Why a connected trainer is not following its target. */
-export type TrainerProblem = 'noControl' | 'noGradient' | 'noErg' | 'controlTaken' | 'unanswered' | 'refused';
+export type TrainerProblem =
+  'noControl' | 'readOnly' | 'noGradient' | 'noErg' | 'controlTaken' | 'unanswered' | 'refused';
 
 export interface TrainerStatus {
   link: LinkState | 'unpaired';
@@ -37,3 +38,7 @@ export interface TrainerStatus {
   protocol: TrainerProtocol | null;
   problem: TrainerProblem | null;
 }
+
+export type RadioAccess = 'ready' | 'unasked' | 'off' | 'denied' | 'unsupported';
+
+export type Place = 'indoor' | 'outdoor';
