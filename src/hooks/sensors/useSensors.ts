@@ -1,21 +1,28 @@
 import { useEffect } from 'react';
-import type { Figure, TrainerStatus } from '../../domain/bluetooth/vocabulary';
+import { useStore } from 'zustand';
+import type { Figure, Place, RadioAccess, TrainerStatus } from '../../domain/bluetooth/vocabulary';
+import type { LiveSensors } from '../../store/sensorStore';
 import { useApp } from '../useApp';
 
+export function useLiveSensors<Selected>(select: (live: LiveSensors) => Selected): Selected {
+  return useStore(useApp().liveSensors, select);
+}
+
 /** Keeps paired devices connected while the screen is mounted. */
-export function useEngagedSensors(place: 'indoor' | 'outdoor'): void {
-  const { sensors } = useApp();
-  useEffect(() => sensors.engage(place), [sensors, place]);
+export function useEngagedSensors(place: Place): void {
+  const { sensorPairing } = useApp();
+  useEffect(() => sensorPairing.hold(place), [sensorPairing, place]);
 }
 
-export function useTrainerStatus(): TrainerStatus {
-  return useApp().trainer.status();
-}
+export const useTrainerStatus = (): TrainerStatus => useLiveSensors(({ trainer }) => trainer);
 
-export function useReading(figure: Figure): number | null {
-  return useApp().sensors.current()[figure];
-}
+export const useRetryControl = (): (() => void) => useApp().trainer.retryControl;
 
-export function useRadioAccess(): 'ready' | 'unasked' | 'off' | 'denied' | 'unsupported' {
-  return useApp().ports.radio ? 'ready' : 'unsupported';
+export const useReading = (figure: Figure): number | null =>
+  useLiveSensors(({ readings }) => readings[figure]);
+
+export function useRadioAccess(): RadioAccess {
+  const { sensorPairing, report } = useApp();
+  useEffect(() => void sensorPairing.checkAccess().catch(report), [sensorPairing, report]);
+  return useLiveSensors(({ access }) => access);
 }

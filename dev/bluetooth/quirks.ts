@@ -1,0 +1,32 @@
+/** Oddities that riders have reported of real devices. `model` is the simulated trainer that shows it. */
+export const QUIRKS = {
+  speedAlone: { model: 'ftms', title: 'Speed in a packet of its own' },
+  alternatingPower: { model: 'ftms', title: 'Power in every other packet' },
+  shortPackets: { model: 'ftms', title: 'Packets a byte short' },
+  extraBytes: { model: 'ftms', title: 'Reserved flag and extra bytes' },
+  distanceFirst: { model: 'ftms', title: 'Distance before power' },
+  zeroHeartRate: { model: 'ftms', title: 'Relays 0 bpm' },
+  bareStatus: { model: 'ftms', title: 'Status without its operand' },
+  wideResistance: { model: 'ftms', title: 'Resistance needs two bytes' },
+  needsDrag: { model: 'ftms', title: 'Load fades without drag' },
+  slowGrant: { model: 'ftms', title: 'Slow to grant control' },
+  falseFeatures: { model: 'ftms', title: 'Claims data it never sends' },
+  silentUntilStarted: { model: 'ftms', title: 'No data before the handshake' },
+  mutedByControl: { model: 'ftms', title: 'No data after the handshake' },
+  neverGrants: { model: 'ftms', title: 'Never answers the handshake' },
+  zeroFeatures: { model: 'ftms', title: 'Features read as zeros' },
+  lateService: { model: 'ftms', title: 'FTMS hidden after power-on' },
+  emptyDiscovery: { model: 'ftms', title: 'No services after power-on' },
+  deadLink: { model: 'ftms', title: 'Silent link that cannot close' },
+  vendorOnly: { model: 'kickr', title: 'Vendor control only' },
+  unansweredSimMode: { model: 'kickr', title: 'No reply to simulation mode' },
+  lateErgReplies: { model: 'kickr', title: 'ERG replies 3 s late' },
+  frozenCrank: { model: 'kickr', title: 'Crank count frozen' },
+  wheelCountResets: { model: 'kickr', title: 'Wheel count resets on reconnect' },
+  noCadence: { model: 'ftms', title: 'No cadence' },
+  oneByteHeartRate: { model: 'ftms', title: 'One-byte heart rate' },
+  varyingIntervals: { model: 'ftms', title: 'Strap packets vary in length' },
+  strictChecksum: { model: 'neo', title: 'Checks FE-C checksums' },
+} as const;
+
+export type Quirk = keyof typeof QUIRKS;
