@@ -1,6 +1,6 @@
 // These libraries ship only as ES modules, which Jest must transform.
 const ES_MODULES =
-  '@exodus|@noble|@scure|cheap-ruler|d3-|internmap|encoding-sniffer|flatbush|flatqueue|txml|cookie|fit-file-parser|@hookform';
+  '@exodus|@noble|@scure|cheap-ruler|d3-|internmap|encoding-sniffer|flatbush|flatqueue|txml|uuid|cookie|fit-file-parser|@hookform';
 
 const nodeProject = {
   displayName: 'node',
