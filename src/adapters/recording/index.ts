@@ -1,6 +1,8 @@
 import type { CorePorts } from '../../ports/core';
 import type { RecordingPorts } from '../../ports/recording';
+import { systemBarometer } from './barometer';
+import { systemLocation } from './location';
 
-export function createRecordingAdapters(_core: CorePorts): RecordingPorts {
-  return {};
+export function createRecordingAdapters({ device }: CorePorts): RecordingPorts {
+  return device.kind === 'tv' ? {} : { location: systemLocation, barometer: systemBarometer };
 }

@@ -8,7 +8,7 @@ import type { Sensors, Trainer } from '../../ports/trainer';
 import { watchLocation } from './locationWatch';
 import type { LocationProblem } from './recordingTypes';
 
-const PRESSURE_VALID_MS = 3000;
+export const PRESSURE_VALID_MS = 3000;
 
 export interface InputSources extends RecordingPorts {
   clock: Clock;
