@@ -1,7 +1,9 @@
+import { createScratchDatabase } from '../sync/scratchDatabase';
 import { chromiumLaunchOptions } from './chromium';
 
 async function main(): Promise<void> {
   chromiumLaunchOptions();
+  await (await createScratchDatabase()).drop();
 }
 
 main().catch((error: Error) => {
