@@ -15,12 +15,18 @@ export interface RecordChange {
 
 /** The stamps of every record, and the tombstones of those deleted. */
 export const versionRepository = {
-  async get(reader: Reader, type: string, id: string): Promise<StoredVersion | null> {
-    const row = await reader.first<{ stamps: string; deleted: number }>(
-      'SELECT stamps, deleted FROM record_versions WHERE type = ? AND id = ?',
+  async get(
+    reader: Reader,
+    type: string,
+    id: string,
+  ): Promise<(StoredVersion & { revision: number }) | null> {
+    const row = await reader.first<{ stamps: string; deleted: number; revision: number }>(
+      'SELECT stamps, deleted, revision FROM record_versions WHERE type = ? AND id = ?',
       [type, id],
     );
-    return row && { stamps: JSON.parse(row.stamps) as Stamps, deleted: row.deleted === 1 };
+    return (
+      row && { stamps: JSON.parse(row.stamps) as Stamps, deleted: row.deleted === 1, revision: row.revision }
+    );
   },
 
   async put(tx: Transaction, type: string, id: string, { stamps, deleted }: StoredVersion): Promise<void> {
@@ -52,6 +58,9 @@ export const versionRepository = {
       id,
       JSON.stringify(fields),
     ]),
+
+  count: async (reader: Reader): Promise<number> =>
+    (await reader.all<{ count: number }>('SELECT count(*) AS count FROM record_versions'))[0].count,
 
   changedSince(reader: Reader, revision: number, limit: number): Promise<RecordChange[]> {
     return reader.all(
