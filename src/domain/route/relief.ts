@@ -7,7 +7,7 @@ export interface Graph {
   values: Float64Array;
 }
 
-type HeightLine = Pick<RoutePoints, 'length' | 'distanceM' | 'elevationM' | 'trackBreak'>;
+export type HeightLine = Pick<RoutePoints, 'length' | 'distanceM' | 'elevationM' | 'trackBreak'>;
 
 const FINEST_STEP_M = 10;
 // Past 1,000 km the steps grow, so the cost is bounded however far apart the points lie.

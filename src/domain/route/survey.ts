@@ -4,6 +4,7 @@ import type { Sliced } from '../../utils/sliced';
 import { metresBetween, type Position } from '../geo';
 import type { Route, SurfaceSpan } from '../records/route';
 import { outlineThumbnail } from '../thumbnails';
+import { mendHeights } from './heights';
 import { isOnEarth, isRealHeight, type PlottedPoint, type PlottedRoute } from './plotted';
 import { roundMetres, type RoutePoints } from './points';
 import { gainAlong } from './relief';
@@ -77,26 +78,9 @@ function* measure(parts: PlottedPoint[][]): Sliced<Pick<SurveyedRoute, 'points' 
   return { points, surfaceRuns };
 }
 
-/** Bridges missing heights along the distance, and holds the nearest one at each end. False if none is known. */
-function fillHeights({ length, elevationM, distanceM }: RoutePoints): boolean {
-  let known = -1;
-  for (let index = 0; index < length; index++) {
-    if (Number.isNaN(elevationM[index])) continue;
-    if (known < 0) elevationM.fill(elevationM[index], 0, index);
-    for (let gap = known + 1; known >= 0 && gap < index; gap++) {
-      const share = (distanceM[gap] - distanceM[known]) / (distanceM[index] - distanceM[known]) || 0;
-      elevationM[gap] = elevationM[known] + (elevationM[index] - elevationM[known]) * share;
-    }
-    known = index;
-  }
-  elevationM.fill(known < 0 ? 0 : elevationM[known], known + 1);
-  // Planners without a terrain model write 0 throughout.
-  return elevationM.some((height) => height !== 0);
-}
-
 export function* surveyRoute(plotted: PlottedRoute): Sliced<SurveyedRoute> {
   const { points, surfaceRuns } = yield* measure(soundParts(plotted));
-  return { name: plotted.name, points, surfaceRuns, hasElevation: fillHeights(points) };
+  return { name: plotted.name, points, surfaceRuns, hasElevation: mendHeights(points) };
 }
 
 function sparseOutline({ length, lat, lon, trackBreak }: RoutePoints): Position[][] {
