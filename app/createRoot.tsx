@@ -1,4 +1,5 @@
 import { Fragment, type ComponentType, type ReactNode } from 'react';
+import { RescueButton } from '../components/backup/RescueButton';
 import { Shell } from '../components/shell/Shell';
 import { startApp, type App } from '../src/bootstrap';
 import type { Ports } from '../src/ports';
@@ -13,7 +14,7 @@ export function createRoot(
   const launched = launch(async (onWaiting) => startApp(await ports, onWaiting));
   function Root(): ReactNode {
     return (
-      <Shell launch={launched}>
+      <Shell launch={launched} rescue={(error) => <RescueButton ports={ports} error={error} />}>
         <Frame>
           <AppScreens />
         </Frame>

@@ -1,10 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { RestoreControls } from '../components/backup/RestoreControls';
 import { RiderFields } from '../components/rider/RiderFields';
 import { UnitsControl } from '../components/rider/UnitsControl';
 import { Wordmark } from '../components/rider/Wordmark';
 import { Button, Card, EmptyState, ProgressBar, Screen } from '../components/ui';
+import { useRestore } from '../src/hooks/backup/useRestore';
 import { useOnboarding } from '../src/hooks/rider/useOnboarding';
+import { useDevice } from '../src/hooks/useDevice';
 
 const PERMISSION_LOOKS = {
   bluetooth: { icon: 'bluetooth', tone: 'primary' },
@@ -14,10 +17,13 @@ const PERMISSION_LOOKS = {
 export default function OnboardingScreen(): ReactNode {
   const { t } = useTranslation();
   const { form, step, stepNumber, stepCount, advance } = useOnboarding();
+  const restore = useRestore();
+  const { hasFiles } = useDevice();
   const continueButton = (
     <Button
       title={t('common.continue')}
       busy={advance.busy}
+      disabled={restore.work !== null}
       onPress={() => advance.run({ askPermission: true })}
     />
   );
@@ -50,6 +56,7 @@ export default function OnboardingScreen(): ReactNode {
           />
         </EmptyState>
       )}
+      {step === 'rider' && hasFiles && <RestoreControls restore={restore} variant="neutral" />}
     </Screen>
   );
 }

@@ -1,4 +1,5 @@
 import type { Ports } from './ports';
+import { wireBackup, type BackupParts } from './wiring/backup';
 import { wireBluetooth, type BluetoothParts } from './wiring/bluetooth';
 import { wireCoach, type CoachParts } from './wiring/coach';
 import { wireCore, type Core } from './wiring/core';
@@ -16,6 +17,7 @@ import { wireWorkouts, type WorkoutsParts } from './wiring/workouts';
 /** Every service and store of the running app. */
 export type App = Core &
   RiderParts &
+  BackupParts &
   RoutesParts &
   WorkoutsParts &
   BluetoothParts &
@@ -38,7 +40,8 @@ async function extend<Built, Parts>(
 /** Each feature is handed the ones before it. */
 async function wireFeatures(core: Core): Promise<App> {
   const withRider = await extend(core, wireRider);
-  const withRoutes = await extend(withRider, wireRoutes);
+  const withBackup = await extend(withRider, wireBackup);
+  const withRoutes = await extend(withBackup, wireRoutes);
   const withBluetooth = await extend(withRoutes, wireBluetooth);
   const withRideFiles = await extend(withBluetooth, wireRideFiles);
   const withHistory = await extend(withRideFiles, wireHistory);

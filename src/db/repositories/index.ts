@@ -7,7 +7,7 @@ import { routeRepository } from './routeRepository';
 import { blockRepository, eventRepository } from './seasonRepository';
 import { workoutLibraryRepository } from './workoutLibraryRepository';
 
-/** Everything that a rider owns: what syncs, and what a backup holds. */
+/** Everything that a rider owns: what syncs, and what a backup holds. Each follows those it refers to. */
 export const RECORD_REPOSITORIES: readonly AnyRecordRepository[] = [
   riderRepository,
   ftpRepository,

@@ -1,3 +1,37 @@
 export const backup = {
   title: 'Backup',
+  saveTitle: 'Back up',
+  saveBody:
+    'One file with your profile, rides, routes, workouts and events. It holds no sign-ins or sync keys. It shows where you ride, so keep it somewhere private.',
+  save: 'Save a backup',
+  lastSaved: 'Last made on {{date}}',
+  neverSaved: 'None made on this device yet',
+  restore: 'Restore a backup',
+  restoreBody:
+    'The file is checked first, then merged with what is here. Nothing is removed, and nothing is added twice.',
+  rescueHint: 'The data that will not open stays on this device, untouched.',
+  tasks: { saving: 'Making the backup', checking: 'Checking the backup', restoring: 'Restoring' },
+  rides_one: '{{count}} ride',
+  rides_other: '{{count, number}} rides',
+  routes_one: '{{count}} route',
+  routes_other: '{{count, number}} routes',
+  contents: '{{rides}} and {{routes}}',
+  offerTitle: 'Restore the backup of {{date}}?',
+  offerBody: 'It is whole, and holds {{contents}}. What is on this device stays.',
+  accept: 'Restore',
+  restored: 'Backup restored',
+  added: 'Added {{contents}}.',
+  interruptedTitle: 'A restore was interrupted',
+  interruptedBody: 'Some rides may be missing. Restore {{name}} again to add the rest.',
+  notABackup: 'This is not a Cobblewatt backup. To add rides from another app, use Import rides.',
+  tooLarge: 'A backup holds up to 4 GB, or about 55,000 rides, and there is more than that here.',
+  damaged: 'This backup is damaged and cannot be restored. Try another copy.',
+  eraseTitle: 'Start over',
+  eraseBody:
+    'Removes everything from this device, signs out of services and unlinks it. Your other devices keep their data.',
+  erase: 'Erase all data',
+  eraseQuestion: 'Erase all data?',
+  eraseWarning:
+    'Every ride, route and setting on this device is deleted. Without a backup or a linked device, this cannot be undone.',
+  eraseConfirm: 'Erase',
 } as const;
