@@ -1,14 +1,14 @@
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { LinkingState } from '../services/sync/pairing/linkingService';
-import type { SchedulerStatus } from '../services/sync/scheduler';
+import type { EngineStatus } from '../services/sync/engine';
 
-export interface SyncStatus extends SchedulerStatus {
+export interface SyncStatus extends EngineStatus {
   isCatchingUp: boolean;
 }
 
 export const createSyncStatusStore = (): StoreApi<SyncStatus> =>
-  createStore<SyncStatus>(() => ({ isSyncing: false, isHeld: false, error: null, isCatchingUp: false }));
+  createStore<SyncStatus>(() => ({ isReceiving: false, isHeld: false, error: null, isCatchingUp: false }));
 
 export const createLinkingStore = (): StoreApi<LinkingState> =>
   createStore<LinkingState>(() => ({ step: 'idle' }));

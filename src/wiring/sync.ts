@@ -56,7 +56,7 @@ export async function wireSync(app: Core & RiderParts): Promise<SyncParts> {
     membership,
     serverUrl,
     publish: syncStatus.setState,
-    onProfileQuestion: () =>
+    onUnseenProfileQuestion: () =>
       app.notify({
         kind: 'info',
         title: i18n.t('sync.profiles.noticeTitle'),

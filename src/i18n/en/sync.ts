@@ -30,6 +30,8 @@ export const sync = {
     awaitingJoinerDetail: 'Nothing is sent until you confirm the link there.',
     question: 'Waiting for your choice',
     questionDetail: 'Everything but your profile keeps syncing.',
+    waiting: 'Partly synced',
+    waitingDetail: 'Some changes wait for an update of the app.',
     held: 'Paused for your ride',
     heldDetail: 'Sync carries on when the ride ends.',
     failed: 'Not synced',
@@ -60,7 +62,7 @@ export const sync = {
     title: 'Linked devices',
     thisDevice: 'This device · linked {{date}}',
     seenToday: 'Synced today · linked {{date}}',
-    seenOn: 'Last synced {{seen}} · linked {{date}}',
+    seenOn: 'Last synced {{seen}}',
     rename: 'Rename this device',
     addAnother: 'To link another device, show a code here and enter it there.',
     remove: 'Remove {{name}}',
@@ -76,7 +78,6 @@ export const sync = {
     leavePending_other: '{{count}} changes have not reached them, and stay on this device only.',
     leaveConfirm: 'Leave',
     joinOtherDetail: 'Move this device to another group.',
-    thisDeviceTitle: 'This device',
   },
 
   pairing: {
@@ -153,7 +154,6 @@ export const sync = {
     placeholder: 'https://sync.example.org',
     hint: 'Use the same address on every device. The server only ever holds encrypted data.',
     useBuiltIn: 'Use the built-in server',
-    set: 'Set the server',
     missingTitle: 'Choose a sync server first',
     missing: 'This build of Cobblewatt names no sync server. Enter the address of one that you run or trust.',
     notAnAddress: 'Enter an address such as https://sync.example.org.',

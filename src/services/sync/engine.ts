@@ -16,6 +16,11 @@ const AFTER_CHANGE_MS = 1000;
 const POLL_MS = { justPaired: 2000, watched: 5000, foreground: 2 * 60_000 } as const;
 const JUST_PAIRED_MS = 10 * 60_000;
 
+export interface EngineStatus extends SchedulerStatus {
+  /** Records from other devices are arriving. */
+  isReceiving: boolean;
+}
+
 /** Keeps this device in step with its group, for as long as it has one. */
 export interface Engine extends Scheduler {
   /** Talks to the current group. Call it from a job that has the scheduler's turn. */
@@ -35,14 +40,14 @@ export interface EngineDependencies {
   today(): LocalDate;
   /** Throws if there is none. */
   serverUrl(): string;
-  publish(status: Partial<SchedulerStatus>): void;
+  publish(status: Partial<EngineStatus>): void;
   report(error: unknown): void;
-  onProfileQuestion(): void;
+  onUnseenProfileQuestion(): void;
   onSynced(hasMovedRecords: boolean): void;
 }
 
 export function startEngine(dependencies: EngineDependencies): Engine {
-  const { db, ports, membership, serverUrl, report } = dependencies;
+  const { db, ports, membership, serverUrl, publish, report } = dependencies;
   const { clock, random } = ports;
   const watchers = new Set<object>();
   let isForeground = true;
@@ -68,20 +73,27 @@ export function startEngine(dependencies: EngineDependencies): Engine {
           if (signal.aborted) throw new SyncFailure('interrupted');
         },
         async onContact() {
+          publish({ isReceiving: true });
           if (membership.current()?.stage === 'awaitingJoiner') await membership.setStage('firstSync');
         },
       });
     } catch (error) {
       if (isFailure(error, 'closed')) await membership.setStage('closed');
       throw error;
+    } finally {
+      publish({ isReceiving: false });
     }
   };
+
+  function onProfileQuestion(): void {
+    if (watchers.size === 0) dependencies.onUnseenProfileQuestion();
+  }
 
   async function sync(link: Link): Promise<number | void> {
     try {
       if (!hasRetriedParked) await retryParked(link);
       hasRetriedParked = true;
-      await runSync(link, { ...dependencies, clock });
+      await runSync(link, { ...dependencies, clock, onProfileQuestion });
       dependencies.onSynced(link.movedBlobs > 0);
     } catch (error) {
       // A long transfer meets the group's rate limit as a matter of course.
@@ -104,7 +116,7 @@ export function startEngine(dependencies: EngineDependencies): Engine {
     random,
     canRun,
     pollInMs,
-    publish: dependencies.publish,
+    publish,
     run: (signal) => converse(signal, sync),
   });
 

@@ -9,7 +9,6 @@ const LONGEST_RETRY_MS = 5 * 60_000;
 const LONGEST_RETRY_AFTER_MS = 24 * 3_600_000;
 
 export interface SchedulerStatus {
-  isSyncing: boolean;
   isHeld: boolean;
   /** Why the last sync failed, if it did. */
   error: unknown;
@@ -90,7 +89,7 @@ export function createScheduler({ clock, random, canRun, run, pollInMs, publish 
     const longestMs = Math.min(LONGEST_RETRY_MS, FIRST_RETRY_MS * 2 ** ++failures);
     const jitter = 0.5 + random.bytes(1)[0] / 510;
     retryAfter(error instanceof SyncFailure ? error.retryAfterMs : 0, longestMs * jitter);
-    publish({ isSyncing: false, error });
+    publish({ error });
   }
 
   async function attempt(signal: AbortSignal): Promise<void> {
@@ -98,17 +97,15 @@ export function createScheduler({ clock, random, canRun, run, pollInMs, publish 
     queuedRun = null;
     cancelPlan();
     if (!isOn()) return;
-    publish({ isSyncing: true });
     try {
       const resumeInMs = await run(signal);
       failures = backoffUntil = retryAfterUntil = 0;
       const pollMs = pollInMs();
       if (resumeInMs !== undefined) retryAfter(resumeInMs, FIRST_RETRY_MS);
       else if (pollMs !== null) runWithin(pollMs);
-      publish({ isSyncing: resumeInMs !== undefined, error: null });
+      publish({ error: null });
     } catch (error) {
-      if (isFailure(error, 'interrupted')) publish({ isSyncing: false });
-      else backOff(error);
+      if (!isFailure(error, 'interrupted')) backOff(error);
     }
   }
 
@@ -132,7 +129,7 @@ export function createScheduler({ clock, random, canRun, run, pollInMs, publish 
       const hold = {};
       holds.add(hold);
       interrupt();
-      publish({ isHeld: true, isSyncing: false });
+      publish({ isHeld: true });
       return () => {
         holds.delete(hold);
         publish({ isHeld: holds.size > 0 });
@@ -146,7 +143,7 @@ export function createScheduler({ clock, random, canRun, run, pollInMs, publish 
         return await inTurn(job);
       } finally {
         failures = retryAfterUntil = 0;
-        publish({ isSyncing: false, error: null });
+        publish({ error: null });
         wake();
       }
     },

@@ -1,7 +1,7 @@
 import type { Database } from '../../db/database';
 import { memberRepository } from '../../db/repositories/memberRepository';
 import { syncStateRepository } from '../../db/repositories/syncStateRepository';
-import type { Profile } from '../../domain/sync/state';
+import type { LinkStage, Profile } from '../../domain/sync/state';
 import type { Clock } from '../../ports/clock';
 import type { Unsubscribe } from '../../utils/emitter';
 import type { RiderService } from '../rider/riderService';
@@ -50,11 +50,11 @@ export function createSyncService({
   rider,
   onSynced,
 }: Dependencies): SyncService {
-  const isLinked = (): boolean => (membership.current()?.stage ?? 'awaitingJoiner') !== 'awaitingJoiner';
+  const stage = (): LinkStage | undefined => membership.current()?.stage;
   return {
-    isLinked,
+    isLinked: () => stage() === 'linked' || stage() === 'firstSync',
     onSynced,
-    isCatchingUp: () => membership.current()?.stage === 'firstSync',
+    isCatchingUp: () => stage() === 'firstSync',
     overview: () => db.read(readOverview),
     now: engine.runNow,
     hold: engine.hold,
@@ -65,8 +65,8 @@ export function createSyncService({
     claim: (deliveryId, { takeOver = false } = {}) =>
       engine.inTurn(async (signal) => {
         const claim = { deliveryId, deviceId, takeOver };
-        if (!isLinked()) return claimAlone(db, claim);
-        if (membership.current()?.stage !== 'linked' || engine.isHeld()) return 'later';
+        if (!stage() || stage() === 'awaitingJoiner') return claimAlone(db, claim);
+        if (stage() !== 'linked' || engine.isHeld()) return 'later';
         try {
           return await engine.converse(signal, (link) => claimInGroup(link, claim, [clock.now(), deviceId]));
         } catch (error) {

@@ -8,7 +8,7 @@ import { openMailbox, type Mailbox } from './mailbox';
 export type LinkingRole = 'holder' | 'joiner';
 
 export type LinkingState =
-  | { step: 'idle' | 'connecting' | 'linked' | 'confirmLinked' | 'joined' }
+  | { step: 'idle' | 'connecting' | 'finishing' | 'linked' | 'confirmLinked' | 'joined' }
   | { step: 'showCode'; code: string; expiresAt: number }
   | { step: 'typeNumber'; expiresAt: number }
   | { step: 'showNumber'; number: string }
@@ -49,7 +49,7 @@ export function createLinkingService({ ports, group, serverUrl, publish }: Depen
     if (question?.step !== step) return;
     question.resolve(text);
     question = null;
-    publish({ step: 'connecting' });
+    publish({ step: 'finishing' });
   }
 
   function abandon(): void {
