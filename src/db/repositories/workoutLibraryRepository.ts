@@ -1,7 +1,10 @@
+import type { Ride } from '../../domain/records/ride';
 import { workoutSchema, type Workout } from '../../domain/records/workout';
+import { GUIDANCE_RIDES } from '../../domain/workouts/guidance';
+import type { Reader } from '../database';
 import { createRecordRepository } from '../recordRepository';
 
-export const workoutLibraryRepository = createRecordRepository<Workout>({
+const workouts = createRecordRepository<Workout>({
   type: 'workout',
   table: 'workouts',
   schema: workoutSchema,
@@ -14,3 +17,19 @@ export const workoutLibraryRepository = createRecordRepository<Workout>({
     steps: 'json',
   },
 });
+
+export const workoutLibraryRepository = {
+  ...workouts,
+  list: (reader: Reader): Promise<Workout[]> => workouts.select(reader, 'ORDER BY created_at DESC, id'),
+  named: (reader: Reader, name: string): Promise<Workout[]> =>
+    workouts.select(reader, 'WHERE name = ?', [name]),
+
+  /** How the last rides were scored, oldest first: it shows which sensors the rider has. */
+  async lastRideSources(reader: Reader): Promise<Pick<Ride, 'tssSource'>[]> {
+    const newestFirst = await reader.all<Pick<Ride, 'tssSource'>>(
+      'SELECT tss_source AS tssSource FROM rides ORDER BY start_at DESC LIMIT ?',
+      [GUIDANCE_RIDES],
+    );
+    return newestFirst.reverse();
+  },
+};

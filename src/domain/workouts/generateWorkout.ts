@@ -1,5 +1,6 @@
 import { translate } from '../../i18n/explain';
 import { clamp } from '../../utils/numbers';
+import { POWER_BANDS } from '../records/rider';
 import type { WorkoutPlan } from '../records/workout';
 import { budgetOf } from './generator/budget';
 import { EFFORT_TESTS, effortTest } from './generator/effortTest';
@@ -8,6 +9,7 @@ import { INTERVAL_SHAPES, type IntervalPurpose } from './generator/shapes';
 import { STEADY_SHAPES, steadySession } from './generator/steady';
 import { rampTestSteps } from './rampTest';
 import { LEVELS, type GeneratedPurpose, type WorkoutRequest, type WorkoutRider } from './request';
+import type { RiderPlan } from './targets';
 
 type Session = Pick<WorkoutPlan, 'name' | 'purpose' | 'steps'>;
 type LevelledRequest = WorkoutRequest & { level: number };
@@ -79,7 +81,18 @@ function sessionFor(request: LevelledRequest, rider: WorkoutRider): Session {
  * while the curve is weak and VO2 work without a power meter, and any band gives way to an easier one
  * when none of its shapes fits.
  */
-export function generateWorkout(request: WorkoutRequest, rider: WorkoutRider): WorkoutPlan {
+export function generateWorkout(request: WorkoutRequest, rider: WorkoutRider): RiderPlan {
   const level = clamp(Math.round(request.level ?? 0), LEVELS.min, LEVELS.max);
-  return { ...sessionFor({ ...request, level }, rider), guidance: rider.guidance, ftpW: rider.ftpW, level };
+  // A ramp test means nothing without watts.
+  const guidance = request.purpose === 'ramp_test' ? 'power' : rider.guidance;
+  return { ...sessionFor({ ...request, level }, rider), guidance, ftpW: rider.ftpW, level };
+}
+
+/** The ramp test, and one session of each kind at its usual length. */
+export function readySessions(rider: WorkoutRider): RiderPlan[] {
+  const purposes = ['ramp_test', ...POWER_BANDS, 'recovery', 'openers', 'effort_test'] as const;
+  return purposes
+    .filter((purpose) => rider.guidance === 'power' || (purpose !== 'anaerobic' && purpose !== 'effort_test'))
+    .map((purpose) => generateWorkout({ purpose }, rider))
+    .filter((plan, index, plans) => plans.findIndex(({ name }) => name === plan.name) === index);
 }

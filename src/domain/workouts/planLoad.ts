@@ -1,4 +1,5 @@
 import { trainingStress } from '../metrics/power';
+import { ESTIMATED_TSS_PER_HOUR, TSS_PER_HOUR_BY_HR_ZONE } from '../metrics/rideMetrics';
 import { POWER_ZONE_TOPS } from '../metrics/zones';
 import type { WorkoutPlan } from '../records/workout';
 import { likelyWattsAt, stepHrZone, stepZone } from './targets';
@@ -6,8 +7,6 @@ import { likelyWattsAt, stepHrZone, stepZone } from './targets';
 type Steps = Pick<WorkoutPlan, 'steps' | 'guidance'>;
 
 const NP_WINDOW_S = 30;
-const HR_TSS_PER_HOUR = [20, 35, 55, 80, 105];
-const ESTIMATED_TSS_PER_HOUR = 40;
 
 export function plannedDurationS({ steps }: Steps): number {
   let total = 0;
@@ -51,10 +50,10 @@ export function plannedNp({ steps }: Steps, ftpW: number): number {
 
 /** What riding the plan as written will score, with the sensors that its guidance implies. */
 export function plannedTss(plan: Steps, ftpW: number): number {
-  if (plan.guidance === 'effort') return (plannedDurationS(plan) * ESTIMATED_TSS_PER_HOUR) / 3600;
+  if (plan.guidance === 'effort') return (plannedDurationS(plan) * ESTIMATED_TSS_PER_HOUR.bike) / 3600;
   if (plan.guidance === 'heart_rate') {
     return plan.steps.reduce(
-      (total, step) => total + (step.durationS * HR_TSS_PER_HOUR[stepHrZone(step, ftpW)]) / 3600,
+      (total, step) => total + (step.durationS * TSS_PER_HOUR_BY_HR_ZONE[stepHrZone(step, ftpW)]) / 3600,
       0,
     );
   }

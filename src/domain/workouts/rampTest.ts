@@ -1,4 +1,6 @@
 import { curveValueAt } from '../metrics/curve';
+import type { Ride } from '../records/ride';
+import { RIDER_LIMITS } from '../records/rider';
 import type { WorkoutStep } from '../records/workout';
 
 const RAMP_STEP_S = 60;
@@ -25,8 +27,16 @@ export function rampTestSteps(ftpW: number): WorkoutStep[] {
   return [...steps, held(EASY_S, easyW, 'cooldown')];
 }
 
-/** The FTP that a ramp test's power curve shows. */
-export function rampTestFtp(curve: readonly number[]): number | null {
-  const bestMinuteW = curveValueAt(curve, RAMP_STEP_S);
-  return bestMinuteW ? Math.round(FTP_SHARE_OF_BEST_MINUTE * bestMinuteW) : null;
+/** The FTP that a ramp test shows. Null without the rider's own power over a whole step of the ramp. */
+export function rampTestFtp({
+  workout,
+  curve,
+  isEbike,
+}: Pick<Ride, 'workout' | 'curve' | 'isEbike'>): number | null {
+  const rodeAStep = workout?.steps.some(
+    ({ type, durationS, riddenS = durationS }) => type === 'work' && riddenS >= RAMP_STEP_S,
+  );
+  const ftpW = Math.round(FTP_SHARE_OF_BEST_MINUTE * (curveValueAt(curve, RAMP_STEP_S) ?? 0));
+  const { min, max } = RIDER_LIMITS.ftpW;
+  return rodeAStep && !isEbike && ftpW >= min && ftpW <= max ? ftpW : null;
 }

@@ -1,8 +1,11 @@
 import { HR_ZONE_FLOORS, powerZoneOf } from '../metrics/zones';
-import type { WorkoutStep } from '../records/workout';
+import type { WorkoutPlan, WorkoutStep } from '../records/workout';
 
 /** What a free step is assumed to be ridden at, as a share of FTP. */
 const FREE_STEP_SHARE = 0.6;
+// Nobody holds one exact figure, so a single target is given this much room to each side.
+const EXACT_TARGET_REACH = 0.04;
+export const ENDURANCE_ZONE = 1;
 const HR_ZONE_EDGES = [0.5, ...HR_ZONE_FLOORS, 1];
 
 /** One word for each power zone. */
@@ -23,6 +26,18 @@ export function targetWattsAt(step: WorkoutStep, offsetS: number): number | null
   if (ramp === undefined) return step.aimW ?? (low + high) / 2;
   const risen = (high - low) * Math.min(1, offsetS / step.durationS);
   return ramp === 'up' ? low + risen : high - risen;
+}
+
+/** The watts that count as on target this far into a step. Null in a free step. */
+export function powerRangeAt(step: WorkoutStep, offsetS: number): Range | null {
+  const { targetLowW: low, targetHighW: high } = step;
+  const watts = targetWattsAt(step, offsetS);
+  if (low === null || high === null || watts === null) return null;
+  if (!step.ramp && low < high) return { low, high };
+  return {
+    low: Math.round(watts * (1 - EXACT_TARGET_REACH)),
+    high: Math.round(watts * (1 + EXACT_TARGET_REACH)),
+  };
 }
 
 /** As `targetWattsAt`, with a likely figure for a free step, for sums and drawings. */
@@ -60,4 +75,24 @@ export function scaleStep(step: WorkoutStep, factor: number): WorkoutStep {
     targetHighW: targetHighW === null ? null : Math.round(targetHighW * factor),
     ...(aimW !== undefined && { aimW: Math.round(aimW * factor) }),
   };
+}
+
+/** A plan whose watts are for a known FTP. */
+export type RiderPlan = WorkoutPlan & { ftpW: number };
+
+/** Moves the steps that are shares of FTP to a new FTP. */
+export function atFtp<Plan extends WorkoutPlan>(plan: Plan, ftpW: number): Plan & RiderPlan {
+  const factor = ftpW / (plan.ftpW ?? ftpW);
+  return {
+    ...plan,
+    ftpW,
+    steps: plan.steps.map((step) => (step.fixedWatts ? step : scaleStep(step, factor))),
+  };
+}
+
+/** The steps that a session is about: its work above endurance, else all its work, else everything. */
+export function keySteps({ steps }: Pick<WorkoutPlan, 'steps'>, ftpW: number): WorkoutStep[] {
+  const work = steps.filter(({ type }) => type === 'work');
+  const hard = work.filter((step) => stepZone(step, ftpW) > ENDURANCE_ZONE);
+  return [hard, work].find(({ length }) => length > 0) ?? steps;
 }

@@ -1,3 +1,5 @@
 export type WorkoutParams = {
   Workouts: undefined;
+  WorkoutBuilder: undefined;
+  WorkoutDetail: { workoutId: string };
 };
