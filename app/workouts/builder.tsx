@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, Columns, Loaded, Row, Screen } from '../../components/ui';
 import { BuilderControls } from '../../components/workouts/BuilderControls';
 import { StepsCard } from '../../components/workouts/StepsCard';
-import { WorkoutHeading } from '../../components/workouts/WorkoutCard';
+import { WorkoutHeading } from '../../components/workouts/WorkoutListCard';
 import { WorkoutOverviewCard } from '../../components/workouts/WorkoutOverviewCard';
 import { WorkoutProfile } from '../../components/workouts/WorkoutProfile';
 import type { WorkoutRider } from '../../src/domain/workouts';

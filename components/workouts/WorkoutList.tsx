@@ -6,7 +6,7 @@ import type { RiderPlan } from '../../src/domain/workouts/targets';
 import { useDevice } from '../../src/hooks/useDevice';
 import { useWorkoutImport, type WorkoutChoices } from '../../src/hooks/workouts/useWorkoutLibrary';
 import { Banner, Button, EmptyState, Row, Stack, Text, usePageStyle } from '../ui';
-import { WorkoutCard } from './WorkoutCard';
+import { WorkoutListCard } from './WorkoutListCard';
 
 interface WorkoutListProps extends WorkoutChoices {
   /** A saved workout's id, or a ready session's name. */
@@ -46,7 +46,7 @@ export function WorkoutList({ saved, ready, selected, onOpen, onBuild }: Workout
       extraData={selected}
       contentContainerStyle={usePageStyle()}
       renderItem={({ item }) => (
-        <WorkoutCard plan={item} selected={item.id === selected} onPress={() => onOpen(item)} />
+        <WorkoutListCard plan={item} selected={item.id === selected} onPress={() => onOpen(item)} />
       )}
       ListHeaderComponent={
         <Stack gap="md">
@@ -78,7 +78,7 @@ export function WorkoutList({ saved, ready, selected, onOpen, onBuild }: Workout
         <Stack gap="md">
           {heading(t('workouts.library.ready'))}
           {ready.map((plan) => (
-            <WorkoutCard
+            <WorkoutListCard
               key={plan.name}
               plan={plan}
               selected={plan.name === selected}

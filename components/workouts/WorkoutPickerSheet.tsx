@@ -5,7 +5,7 @@ import type { RiderPlan } from '../../src/domain/workouts/targets';
 import { useWorkoutChoices } from '../../src/hooks/workouts/useWorkoutLibrary';
 import { Loaded, Sheet, Stack, Text } from '../ui';
 import { ShowMore } from './ShowMore';
-import { WorkoutCard } from './WorkoutCard';
+import { WorkoutListCard } from './WorkoutListCard';
 
 interface WorkoutPickerSheetProps {
   onPick(workoutId: string): void;
@@ -23,7 +23,7 @@ export function WorkoutPickerSheet({ onPick, onClose }: WorkoutPickerSheetProps)
         </Text>
         <ShowMore items={plans} first={10}>
           {(plan) => (
-            <WorkoutCard
+            <WorkoutListCard
               key={'id' in plan ? plan.id : plan.name}
               plan={plan}
               onPress={() => onPick(idOf(plan))}

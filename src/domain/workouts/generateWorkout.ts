@@ -4,7 +4,7 @@ import { POWER_BANDS } from '../records/rider';
 import type { WorkoutPlan } from '../records/workout';
 import { budgetOf } from './generator/budget';
 import { EFFORT_TESTS, effortTest } from './generator/effortTest';
-import { intervalSession, unprovenEffortsS } from './generator/intervals';
+import { hasTargets, intervalSession, leastDoseFits } from './generator/intervals';
 import { INTERVAL_SHAPES, type IntervalPurpose } from './generator/shapes';
 import { STEADY_SHAPES, steadySession } from './generator/steady';
 import { rampTestSteps } from './rampTest';
@@ -42,19 +42,20 @@ function intervals(purpose: IntervalPurpose, request: LevelledRequest, rider: Wo
   const level = purpose === 'openers' ? 0 : request.level;
   const budget = budgetOf(request);
   const shapes = INTERVAL_SHAPES[purpose];
-  for (let offset = 0; offset < shapes.length; offset++) {
-    const shape = pick(shapes, variant + offset);
-    if (unprovenEffortsS(shape, rider).length === 0) {
-      const session = intervalSession(shape, budget, level, rider);
-      if (session) return { ...session, purpose };
-    } else if (purpose === 'anaerobic' && rider.guidance === 'power') {
-      const test = effortTest(
-        shapes.map(({ doses }) => doses[0][0]),
-        budget.limitS,
-        rider,
-      );
-      return test && { ...test, purpose: 'effort_test' };
-    }
+  const inTurn = shapes.map((_, offset) => pick(shapes, variant + offset));
+  const usable = inTurn.filter((shape) => hasTargets(shape, rider));
+  if (purpose === 'anaerobic' && rider.guidance === 'power' && usable.at(0) !== inTurn[0]) {
+    const test = effortTest(
+      shapes.map(({ doses }) => doses[0][0]),
+      budget.limitS,
+      rider,
+    );
+    return test && { ...test, purpose: 'effort_test' };
+  }
+  const fitting = usable.find((shape) => leastDoseFits(shape, budget, rider));
+  for (const shape of fitting ? [fitting, ...usable] : usable) {
+    const session = intervalSession(shape, budget, level, rider);
+    if (session) return { ...session, purpose };
   }
   return null;
 }

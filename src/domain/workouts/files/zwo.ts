@@ -89,8 +89,12 @@ function stepsOf(kind: string, block: Block): FileStep[] {
   ];
   switch (kind) {
     case 'warmup':
-    case 'cooldown':
       return single(targetOf(block, true), { type: kind });
+    case 'cooldown': {
+      // Editors disagree on which attribute starts a cool-down, but it always falls.
+      const { from, to } = targetOf(block, true);
+      return single({ from: Math.max(from, to), to: Math.min(from, to), isRamp: true }, { type: kind });
+    }
     case 'ramp':
       return single(targetOf(block, true));
     case 'steadystate':

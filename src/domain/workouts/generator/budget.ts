@@ -10,8 +10,9 @@ export interface Budget {
 }
 
 const ROUND_S = 300;
+const WORTHWHILE_S = 1200;
 const SIZING_PASSES = 3;
-const LIGHT_SESSION_S = { usual: 2400, max: 4500 };
+const LIGHT_SESSION_S = { usual: 2400, max: 3600 };
 
 export function budgetOf({ purpose, durationS, tss, maxDurationS = Infinity }: WorkoutRequest): Budget {
   const { usual, max } =
@@ -40,7 +41,7 @@ export function sizeToBudget(
   rider: WorkoutRider,
 ): WorkoutStep[] {
   if (tss === null) return build(limitS);
-  const floorS = Math.min(limitS, Math.ceil(shortestS / ROUND_S) * ROUND_S);
+  const floorS = Math.min(limitS, Math.max(WORTHWHILE_S, Math.ceil(shortestS / ROUND_S) * ROUND_S));
   let previous = { totalS: 0, load: 0 };
   let totalS = clamp(GENERATED_DURATION_S.usual, floorS, limitS);
   let steps = build(totalS);

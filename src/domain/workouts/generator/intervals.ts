@@ -11,7 +11,8 @@ import { bandStep, curveStep, easyStep, hardFrame, SHORT_EFFORT_S, shortBestW, t
 
 const SHARE_PER_LEVEL = 0.01;
 // Level 0 leaves some of the budget to easy riding, so that later levels have room to grow.
-const USUAL_SHARE_OF_BUDGET = 0.9;
+const USUAL_SHARE_OF_BUDGET = 0.86;
+const MOST_SHARE_OF_BUDGET = 1.05;
 const FULL_FRAME_FROM = { limitS: 2400, tss: 35 };
 const FILLER_SHARE = 0.65;
 const SHORTEST_FILLER_S = 300;
@@ -68,12 +69,22 @@ function padded(
   return opening.concat(endurance(beforeS), work, settle, endurance(fillerS - beforeS), closing);
 }
 
-/** The short efforts of a shape for which the rider's curve gives no target. */
-export function unprovenEffortsS(shape: IntervalShape, rider: WorkoutRider): number[] {
-  return shape.doses[0].filter(
+/** Short efforts need a power meter, and a best to take their target from. */
+export function hasTargets(shape: IntervalShape, rider: WorkoutRider): boolean {
+  return shape.doses[0].every(
     (effortS) =>
-      effortS <= SHORT_EFFORT_S && (rider.guidance !== 'power' || shortBestW(rider, effortS) === null),
+      effortS > SHORT_EFFORT_S || (rider.guidance === 'power' && shortBestW(rider, effortS) !== null),
   );
+}
+
+function frameFor({ limitS, tss }: Budget, ftpW: number): Frame {
+  return hardFrame(limitS < FULL_FRAME_FROM.limitS || (tss ?? Infinity) < FULL_FRAME_FROM.tss, ftpW);
+}
+
+export function leastDoseFits(shape: IntervalShape, budget: Budget, rider: WorkoutRider): boolean {
+  const { opening, closing } = frameFor(budget, rider.ftpW);
+  const steps = opening.concat(mainSet(shape, shape.doses[0], 0, EASINGS[0], rider), closing);
+  return shareOfBudget(steps, budget, rider) <= MOST_SHARE_OF_BUDGET;
 }
 
 /** Null if even the shape's least dose is too long for the budget, or too hard for the rider's W′. */
@@ -83,8 +94,7 @@ export function intervalSession(
   level: number,
   rider: WorkoutRider,
 ): Pick<WorkoutPlan, 'name' | 'steps'> | null {
-  const brief = budget.limitS < FULL_FRAME_FROM.limitS || (budget.tss ?? Infinity) < FULL_FRAME_FROM.tss;
-  const frame = hardFrame(brief, rider.ftpW);
+  const frame = frameFor(budget, rider.ftpW);
   const framed = (work: WorkoutStep[]): WorkoutStep[] => frame.opening.concat(work, frame.closing);
   const largestWithin = (share: number, from: number): number => {
     let dose = from;
@@ -98,7 +108,7 @@ export function intervalSession(
   const usual = largestWithin(USUAL_SHARE_OF_BUDGET, shape.usualDose);
   const wanted = clamp(usual + level, 0, shape.doses.length - 1);
 
-  for (let dose = level > 0 ? largestWithin(1, wanted) : wanted; dose >= 0; dose--) {
+  for (let dose = level > 0 ? largestWithin(MOST_SHARE_OF_BUDGET, wanted) : wanted; dose >= 0; dose--) {
     for (const easing of EASINGS) {
       const work = mainSet(shape, shape.doses[dose], level, easing, rider);
       const bare = { steps: framed(work) };

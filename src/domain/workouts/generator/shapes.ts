@@ -52,7 +52,7 @@ export const INTERVAL_SHAPES: Record<IntervalPurpose, readonly IntervalShape[]> 
     },
     {
       name: 'overUnders', band: 'threshold', restS: steadyRestS, usualDose: 5,
-      shares: (effortS) => Array.from({ length: effortS / OVER_UNDER_PART_S }, (_, part) => (part % 2 ? 1.02 : 0.92)),
+      shares: (effortS) => Array.from({ length: effortS / OVER_UNDER_PART_S }, (_, part) => (part % 2 ? 1.04 : 0.92)),
       doses: sets([1, 9], [1, 12], [2, 9], [2, 12], [3, 9], [2, 15], [3, 12], [3, 15], [4, 12], [3, 18]),
     },
     {

@@ -10,30 +10,41 @@ export interface SteadyShape {
   band: 'recovery' | 'endurance';
   /** The parts take these in turn. */
   pattern: readonly { share: number; cadenceRpm?: number }[];
-  partCount(bodyS: number): number;
+  partsS(bodyS: number): number[];
 }
 
-const SHORTEST_S = 1200;
 const SHORTEST_PART_S = 180;
 const SHARE_PER_LEVEL = 0.01;
 
+/** Parts of one round length. The last takes what is left over. */
+function cutInto(count: number, partS: number, bodyS: number): number[] {
+  return [...new Array<number>(count - 1).fill(partS), bodyS - (count - 1) * partS];
+}
+
 /** An odd count, so that the ride ends on the easier part, as it began. */
-const alternating = (bodyS: number, partS: number): number => Math.floor(bodyS / partS / 2) * 2 + 1;
+function alternating(bodyS: number, partS: number): number[] {
+  return cutInto(Math.floor((bodyS - SHORTEST_PART_S) / partS / 2) * 2 + 1, partS, bodyS);
+}
+
+function thirds(bodyS: number): number[] {
+  const roundS = bodyS >= 2700 ? 300 : 60;
+  return cutInto(bodyS < 3 * SHORTEST_PART_S ? 1 : 3, Math.round(bodyS / 3 / roundS) * roundS, bodyS);
+}
 
 export const STEADY_SHAPES: Record<SteadyShape['band'], readonly SteadyShape[]> = {
   endurance: [
-    { name: 'endurance', band: 'endurance', pattern: [{ share: 0.69 }], partCount: () => 1 },
+    { name: 'endurance', band: 'endurance', pattern: [{ share: 0.69 }], partsS: (bodyS) => [bodyS] },
     {
       name: 'rolling',
       band: 'endurance',
       pattern: [{ share: 0.65 }, { share: 0.73 }],
-      partCount: (bodyS) => alternating(bodyS, bodyS > 7200 ? 1200 : 600),
+      partsS: (bodyS) => alternating(bodyS, bodyS > 7200 ? 1200 : bodyS > 1800 ? 600 : 300),
     },
     {
       name: 'progressive',
       band: 'endurance',
       pattern: [{ share: 0.63 }, { share: 0.68 }, { share: 0.73 }],
-      partCount: () => 3,
+      partsS: thirds,
     },
   ],
   recovery: [
@@ -45,13 +56,13 @@ export const STEADY_SHAPES: Record<SteadyShape['band'], readonly SteadyShape[]> 
         { share: 0.47, cadenceRpm: 85 },
         { share: 0.53, cadenceRpm: 100 },
       ],
-      partCount: (bodyS) => alternating(bodyS, 300),
+      partsS: (bodyS) => alternating(bodyS, 300),
     },
     {
       name: 'windDown',
       band: 'recovery',
       pattern: [{ share: 0.53 }, { share: 0.49 }, { share: 0.45 }],
-      partCount: () => 3,
+      partsS: thirds,
     },
   ],
 };
@@ -60,21 +71,17 @@ function steadySteps(shape: SteadyShape, totalS: number, shift: number, ftpW: nu
   const { band, pattern } = shape;
   const closingS = totalS < 1800 ? 120 : 300;
   const openingS = totalS < 1800 ? 180 : totalS < 3600 || band === 'recovery' ? 300 : 600;
-  const bodyS = totalS - openingS - closingS;
-  const count = Math.min(shape.partCount(bodyS), Math.floor(bodyS / SHORTEST_PART_S));
-  const roundS = bodyS / count >= 900 ? 300 : 60;
-  const partS = Math.floor(bodyS / count / roundS) * roundS;
-
-  const steps = [warmUp(openingS, pattern[0].share, ftpW)];
-  for (let part = 0, spareS = bodyS - partS * count; part < count; part++) {
+  const body = shape.partsS(totalS - openingS - closingS).map((partS, part) => {
     const { share, cadenceRpm } = pattern[part % pattern.length];
-    const extraS = Math.min(spareS, roundS);
-    spareS -= extraS;
-    const step = bandStep(partS + extraS, band, share + shift, ftpW);
-    steps.push(cadenceRpm ? { ...step, cadenceRpm } : step);
-  }
-  steps.push(coolDown(closingS, Math.min(0.55, pattern[(count - 1) % pattern.length].share), ftpW));
-  return steps;
+    const step = bandStep(partS, band, share + shift, ftpW);
+    return cadenceRpm ? { ...step, cadenceRpm } : step;
+  });
+  const lastShare = pattern[(body.length - 1) % pattern.length].share;
+  return [
+    warmUp(openingS, pattern[0].share, ftpW),
+    ...body,
+    coolDown(closingS, Math.min(0.55, lastShare), ftpW),
+  ];
 }
 
 export function steadySession(
@@ -86,6 +93,6 @@ export function steadySession(
   const shift = shape.band === 'endurance' ? level * SHARE_PER_LEVEL : 0;
   return {
     name: translate(`workoutNames.steady.${shape.name}`),
-    steps: sizeToBudget((totalS) => steadySteps(shape, totalS, shift, rider.ftpW), SHORTEST_S, budget, rider),
+    steps: sizeToBudget((totalS) => steadySteps(shape, totalS, shift, rider.ftpW), 0, budget, rider),
   };
 }

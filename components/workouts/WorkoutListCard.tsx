@@ -24,13 +24,13 @@ export function WorkoutHeading({ plan, children }: { plan: RiderPlan; children?:
   );
 }
 
-interface WorkoutCardProps {
+interface WorkoutListCardProps {
   plan: RiderPlan;
   selected?: boolean;
   onPress(): void;
 }
 
-export function WorkoutCard({ plan, selected, onPress }: WorkoutCardProps): ReactNode {
+export function WorkoutListCard({ plan, selected, onPress }: WorkoutListCardProps): ReactNode {
   const styles = useStyles();
   return (
     <Card onPress={onPress} style={[styles.card, selected && styles.selected]}>
