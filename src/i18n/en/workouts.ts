@@ -179,7 +179,6 @@ export const workouts = {
 } as const;
 
 export const workoutFiles = {
-  empty: 'This file is empty.',
   notAWorkout: 'This is not a ZWO, ERG or MRC workout file.',
   noSteps: 'This workout has no steps.',
   otherSport: 'This workout is for another sport, not cycling.',

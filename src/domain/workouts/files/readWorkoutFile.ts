@@ -95,7 +95,7 @@ function stepsFor(file: FileWorkout, ftpW: number): WorkoutStep[] {
 /** A ZWO, ERG or MRC file, told apart by its content. A file without a name of its own takes the file's. */
 export function readWorkoutFile(bytes: Uint8Array, fileName: string, ftpW: number): RiderPlan {
   const text = decodeText(bytes);
-  if (text.trim() === '') throw new Refusal('workoutFiles.empty');
+  if (text.trim() === '') throw new Refusal('files.empty');
   const file = rootNameOf(text) === 'workout_file' ? parseZwo(text) : parseErgOrMrc(text, fileName);
   if (!file) throw new Refusal('workoutFiles.notAWorkout');
   const name =

@@ -48,7 +48,7 @@ export const STEADY_SHAPES: Record<SteadyShape['band'], readonly SteadyShape[]> 
     },
   ],
   recovery: [
-    { name: 'recovery', band: 'recovery', pattern: [{ share: 0.5 }], partCount: () => 1 },
+    { name: 'recovery', band: 'recovery', pattern: [{ share: 0.5 }], partsS: (bodyS) => [bodyS] },
     {
       name: 'lightLegs',
       band: 'recovery',
