@@ -59,6 +59,7 @@ export const GRADE_COLORS = {
 export const SPACE = { xs: 4, sm: 8, gap: 12, md: 16, lg: 24, xl: 32 } as const;
 export const RADIUS = { bar: 4, input: 8, button: 12, card: 16, pill: 999 } as const;
 export const MIN_TARGET = 48;
+export const TAB_BAR_HEIGHT = 60;
 export const WIDE_FROM = 900;
 
 /** Each weight is a family of its own, because Android picks no weight within a bundled family. */

@@ -6,7 +6,7 @@ import { TabScene } from '../../components/shell/TabScene';
 import { Icon } from '../../components/ui';
 import { useLayout } from '../../src/hooks/useLayout';
 import { usePalette } from '../../src/hooks/usePalette';
-import { FONTS, tint, TYPE } from '../../src/theme';
+import { FONTS, TAB_BAR_HEIGHT, tint, TYPE } from '../../src/theme';
 import type { TabParams } from '../../src/types/navigation';
 import RideHistoryScreen from './history';
 import PlanScreen from './plan';
@@ -44,7 +44,7 @@ export function MainTabs(): ReactNode {
         tabBarInactiveTintColor: palette.muted,
         tabBarActiveBackgroundColor: isWide ? tint(palette.primary) : undefined,
         tabBarLabelStyle: { fontFamily: FONTS.semibold, fontSize: isWide ? 16 : 11 },
-        tabBarStyle: isWide ? { minWidth: 200 } : { height: 60 + bottom, paddingTop: 2 },
+        tabBarStyle: isWide ? { minWidth: 200 } : { height: TAB_BAR_HEIGHT + bottom, paddingTop: 2 },
       }}
     >
       {TABS.map(({ name, path, icon, component }) => (

@@ -26,6 +26,8 @@ export interface ButtonProps {
   disabled?: boolean;
   /** Shares a row's width with its neighbours. */
   grow?: boolean;
+  /** Enlarges the icon and title, for a screen that is read from afar. */
+  scale?: number;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -38,11 +40,13 @@ export function Button({
   busy,
   disabled,
   grow,
+  scale = 1,
   style,
 }: ButtonProps): ReactNode {
   const styles = useStyles();
   const palette = usePalette();
   const tone = LABEL_TONES[variant];
+  const lettering = variant === 'hero' ? 'heading' : 'strong';
   return (
     <Touchable
       label={label ?? title}
@@ -57,9 +61,9 @@ export function Button({
           <ActivityIndicator color={palette[tone]} />
         </View>
       ) : (
-        icon && <Icon name={icon} tone={tone} size={variant === 'hero' ? 24 : 20} />
+        icon && <Icon name={icon} tone={tone} size={(variant === 'hero' ? 24 : 20) * scale} />
       )}
-      <Text variant={variant === 'hero' ? 'heading' : 'strong'} tone={tone} centered>
+      <Text variant={lettering} tone={tone} scale={scale} centered>
         {title}
       </Text>
     </Touchable>

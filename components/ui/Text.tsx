@@ -7,13 +7,29 @@ export interface TextProps extends NativeTextProps {
   variant?: TypeVariant;
   tone?: Tone;
   centered?: boolean;
+  scale?: number;
 }
 
-export function Text({ variant = 'body', tone = 'text', centered, style, ...rest }: TextProps): ReactNode {
+export function Text({
+  variant = 'body',
+  tone = 'text',
+  centered,
+  scale = 1,
+  style,
+  ...rest
+}: TextProps): ReactNode {
+  const { fontSize, lineHeight } = TYPE[variant];
   const color = usePalette()[tone];
   return (
     <NativeText
-      style={[styles.base, TYPE[variant], { color }, centered && styles.centered, style]}
+      style={[
+        styles.base,
+        TYPE[variant],
+        { color },
+        scale !== 1 && { fontSize: fontSize * scale, lineHeight: lineHeight * scale },
+        centered && styles.centered,
+        style,
+      ]}
       {...rest}
     />
   );

@@ -74,7 +74,10 @@ function skylineThumbnail(bars: readonly { width: number; height: number }[]): s
 function workoutThumbnail(steps: readonly WorkoutStep[]): string | null {
   const hardest = steps.reduce((top, step) => Math.max(top, step.targetHighW ?? 0), 0);
   return skylineThumbnail(
-    steps.map((step) => ({ width: step.durationS, height: step.targetHighW ?? hardest * FREE_STEP_SHARE })),
+    steps.map((step) => ({
+      width: step.durationS,
+      height: step.targetHighW ?? step.aimW ?? hardest * FREE_STEP_SHARE,
+    })),
   );
 }
 

@@ -12,7 +12,7 @@ export interface Measure {
 }
 
 type Reading = number | null | undefined;
-type DateStyle = 'full' | 'weekday' | 'day' | 'month';
+type DateStyle = 'full' | 'weekday' | 'day' | 'month' | 'shortMonth';
 
 export interface Formatter {
   units: UnitSystem;

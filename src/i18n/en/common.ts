@@ -57,6 +57,7 @@ export const dates = {
   weekday: 'EEE d MMM',
   day: 'd MMM',
   month: 'MMMM yyyy',
+  shortMonth: 'MMM yyyy',
   time: 'HH:mm',
 } as const;
 

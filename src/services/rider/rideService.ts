@@ -9,6 +9,7 @@ import { measureRide, METRICS_VERSION } from '../../domain/metrics/rideMetrics';
 import type { Ride, RideBasis, RideFacts } from '../../domain/records/ride';
 import { packSamples, type Samples } from '../../domain/samples';
 import { rideThumbnail } from '../../domain/thumbnails';
+import { withCompletion } from '../../domain/workouts/completion';
 import type { Clock } from '../../ports/clock';
 import { localDateAt } from '../../utils/localDate';
 import { Refusal } from '../../utils/refusal';
@@ -71,7 +72,8 @@ async function scoreDraft(reader: Reader, { facts, samples, fileFtpW }: RideDraf
     metrics = measureRide(samples, basis);
   }
   const thumbnailSvg = rideThumbnail(facts, samples);
-  return { ...facts, ...basis, ...metrics, localDate, excludedFromBests: false, thumbnailSvg };
+  const workout = withCompletion(facts.workout, samples, basis);
+  return { ...facts, ...basis, ...metrics, workout, localDate, excludedFromBests: false, thumbnailSvg };
 }
 
 /** What `RideService.add` does, for a caller that stores several rides in one transaction. */
