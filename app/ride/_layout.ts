@@ -9,7 +9,17 @@ import RideSummaryScreen from './summary';
 export const RIDE_SCREENS: ScreenGroup<RideParams> = {
   IndoorSetup: { component: IndoorSetupScreen, path: 'start/indoor', title: 'ride.indoorTitle' },
   OutdoorSetup: { component: OutdoorSetupScreen, path: 'start/outdoor', title: 'ride.outdoorTitle' },
-  IndoorRide: { component: IndoorRideScreen, path: 'ride/indoor', title: 'ride.indoorTitle' },
-  OutdoorRide: { component: OutdoorRideScreen, path: 'ride/outdoor', title: 'ride.outdoorTitle' },
+  IndoorRide: {
+    component: IndoorRideScreen,
+    path: 'ride/indoor',
+    title: 'ride.indoorTitle',
+    fullScreen: true,
+  },
+  OutdoorRide: {
+    component: OutdoorRideScreen,
+    path: 'ride/outdoor',
+    title: 'ride.outdoorTitle',
+    fullScreen: true,
+  },
   RideSummary: { component: RideSummaryScreen, path: 'ride/summary', title: 'ride.summaryTitle' },
 };

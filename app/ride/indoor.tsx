@@ -1,6 +1,35 @@
 import type { ReactNode } from 'react';
-import { Screen } from '../../components/ui';
+import { CoursePanel } from '../../components/ride/CoursePanel';
+import { EffortTrace } from '../../components/ride/EffortTrace';
+import { FigureBoard } from '../../components/ride/FigureBoard';
+import { IndoorMap } from '../../components/ride/LiveMap';
+import { RideLayout } from '../../components/ride/RideLayout';
+import { Loaded, Screen } from '../../components/ui';
+import { useLiveCourse } from '../../src/hooks/ride/useLiveCourse';
+import { useRideScreen } from '../../src/hooks/ride/useRideScreen';
 
 export default function IndoorRideScreen(): ReactNode {
-  return <Screen />;
+  const stored = useLiveCourse();
+  if (!useRideScreen()) return <Screen />;
+  return (
+    <RideLayout
+      kind="indoor"
+      figures={
+        <FigureBoard lead="power" major={['cadence', 'heartRate']} minor={['speed', 'grade', 'distance']} />
+      }
+    >
+      <Loaded from={stored}>
+        {(course) =>
+          course ? (
+            <>
+              <IndoorMap course={course} />
+              <CoursePanel course={course} startsZoomed={false} />
+            </>
+          ) : (
+            <EffortTrace />
+          )
+        }
+      </Loaded>
+    </RideLayout>
+  );
 }

@@ -1,6 +1,75 @@
 import type { ReactNode } from 'react';
-import { Screen } from '../../components/ui';
+import { useTranslation } from 'react-i18next';
+import { GpsChip } from '../../components/ride/GpsChip';
+import { LocationBanner } from '../../components/ride/LocationBanner';
+import { AutoPauseSwitch, SensorChips } from '../../components/ride/RecordingOptions';
+import { RouteChoiceCard, WorkoutChoiceCard } from '../../components/ride/setup/PlanCards';
+import { BikePicker, RideTypePicker } from '../../components/rider/RidePickers';
+import { Button, Card, Columns, EmptyState, Screen } from '../../components/ui';
+import { useLocationAccess, useOutdoorSetup } from '../../src/hooks/ride/useOutdoorSetup';
+import { useSetupScreen } from '../../src/hooks/ride/useRideScreen';
+import type { ScreenProps } from '../../src/types/navigation';
 
-export default function OutdoorSetupScreen(): ReactNode {
-  return <Screen />;
+function OutdoorSetupForm(): ReactNode {
+  const { t } = useTranslation();
+  const { plan, gear, changeGear, receiver, start } = useOutdoorSetup();
+  const { locationProblem } = receiver;
+  return (
+    <Screen
+      width="columns"
+      footer={
+        <Button
+          variant="hero"
+          icon="play"
+          title={t('rideSetup.start')}
+          busy={start.busy}
+          disabled={!plan.choices || locationProblem !== null}
+          onPress={start.run}
+        />
+      }
+    >
+      {locationProblem && <LocationBanner problem={locationProblem} />}
+      <Columns
+        first={
+          <>
+            <Card
+              icon="bicycle"
+              title={t('rideSetup.rideAndBike')}
+              accessory={!locationProblem && <GpsChip quality={receiver.gps} />}
+            >
+              <RideTypePicker value={gear.type} onChange={(type) => changeGear({ type })} />
+              <BikePicker value={gear.bikeId} onChange={(bikeId) => changeGear({ bikeId })} />
+            </Card>
+            <RouteChoiceCard kind="outdoor" plan={plan} />
+          </>
+        }
+        second={
+          <>
+            <WorkoutChoiceCard plan={plan} />
+            <Card icon="radio-button-on" tone="heart" title={t('rideSetup.recording')}>
+              <AutoPauseSwitch />
+              <SensorChips kind="outdoor" />
+            </Card>
+          </>
+        }
+      />
+    </Screen>
+  );
+}
+
+export default function OutdoorSetupScreen({ navigation, route }: ScreenProps<'OutdoorSetup'>): ReactNode {
+  const { t } = useTranslation();
+  const { hasReceiver } = useLocationAccess();
+  if (!useSetupScreen()) return <Screen />;
+  if (hasReceiver) return <OutdoorSetupForm />;
+  return (
+    <Screen>
+      <EmptyState icon="navigate" title={t('rideSetup.noGpsTitle')} message={t('rideSetup.noGpsBody')}>
+        <Button
+          title={t('rideSetup.rideIndoors')}
+          onPress={() => navigation.replace('IndoorSetup', route.params)}
+        />
+      </EmptyState>
+    </Screen>
+  );
 }

@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { IndoorSetup } from '../../../src/hooks/ride/useIndoorSetup';
+import { SensorChip } from '../../sensors/SensorChip';
+import { TrainerChip } from '../../sensors/TrainerChip';
+import { Button, Card, Row, Text } from '../../ui';
+
+export function TrainerCard({ setup }: { setup: IndoorSetup }): ReactNode {
+  const { t } = useTranslation();
+  const { noBluetooth, trainerState, startPowerFree, openSettings } = setup;
+  if (noBluetooth)
+    return (
+      <Card
+        icon="flash-off"
+        tone="warning"
+        title={t('rideSetup.powerFreeMode')}
+        subtitle={t(`rideSetup.noBluetooth.${noBluetooth}`)}
+      >
+        <Text tone="muted">{t('rideSetup.powerFreeBody')}</Text>
+        {noBluetooth === 'denied' && openSettings && (
+          <Button variant="outline" icon="settings" title={t('common.openSettings')} onPress={openSettings} />
+        )}
+      </Card>
+    );
+  return (
+    <Card
+      icon="bluetooth"
+      title={t('rideSetup.trainer')}
+      subtitle={t(`rideSetup.trainerHints.${trainerState}`)}
+    >
+      <Row gap="sm" wrap>
+        <TrainerChip onRidePowerFree={startPowerFree} />
+        {trainerState === 'connected' && <SensorChip figure="powerW" place="indoor" />}
+        <SensorChip figure="heartRateBpm" place="indoor" />
+      </Row>
+      {trainerState !== 'connected' && (
+        <Button variant="link" title={t('rideSetup.withoutTrainer')} onPress={startPowerFree} />
+      )}
+    </Card>
+  );
+}
