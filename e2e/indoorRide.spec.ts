@@ -235,7 +235,7 @@ test('a ride survives a reload while riding, while paused and on its summary', a
 test('with Bluetooth denied a ride is power-free, and Discard asks first', async ({ page }) => {
   await page.evaluate(() => cobblewatt.controls.bluetooth.permission.store.setState({ state: 'denied' }));
   await openSetup(page, 'indoor');
-  await expect(page.getByText('Bluetooth access is denied')).toBeVisible();
+  await expect(page.getByText('Bluetooth is not allowed')).toBeVisible();
   await button(page, 'Start power-free').click();
   await expect(rideTimer(page)).toHaveText('0:00');
   await passTime(page, 45);

@@ -6,10 +6,9 @@ import { useLiveRide } from '../../src/hooks/recording/useLiveRide';
 import { useLayout } from '../../src/hooks/useLayout';
 import { themedStyles } from '../../src/hooks/usePalette';
 import { useFormat } from '../../src/hooks/usePreferences';
-import { RADIUS, SPACE } from '../../src/theme';
+import { RADIUS, SPACE, TAB_BAR_HEIGHT } from '../../src/theme';
 import { Icon, Text, Touchable } from '../ui';
 
-const TAB_BAR_HEIGHT = 60;
 const ICONS = { riding: 'bicycle', paused: 'pause', ended: 'checkmark-circle' } as const;
 
 interface ReturnPillProps {

@@ -1,25 +1,23 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { IndoorSetup } from '../../../src/hooks/ride/useIndoorSetup';
+import { AccessBanner } from '../../sensors/AccessBanner';
 import { SensorChip } from '../../sensors/SensorChip';
 import { TrainerChip } from '../../sensors/TrainerChip';
-import { Button, Card, Row, Text } from '../../ui';
+import { Button, Card, Row } from '../../ui';
 
 export function TrainerCard({ setup }: { setup: IndoorSetup }): ReactNode {
   const { t } = useTranslation();
-  const { noBluetooth, trainerState, startPowerFree, openSettings } = setup;
+  const { noBluetooth, isRadioOff, trainerState, startPowerFree } = setup;
   if (noBluetooth)
     return (
       <Card
         icon="flash-off"
         tone="warning"
         title={t('rideSetup.powerFreeMode')}
-        subtitle={t(`rideSetup.noBluetooth.${noBluetooth}`)}
+        subtitle={t('rideSetup.powerFreeBody')}
       >
-        <Text tone="muted">{t('rideSetup.powerFreeBody')}</Text>
-        {noBluetooth === 'denied' && openSettings && (
-          <Button variant="outline" icon="settings" title={t('common.openSettings')} onPress={openSettings} />
-        )}
+        <AccessBanner />
       </Card>
     );
   return (
@@ -28,6 +26,7 @@ export function TrainerCard({ setup }: { setup: IndoorSetup }): ReactNode {
       title={t('rideSetup.trainer')}
       subtitle={t(`rideSetup.trainerHints.${trainerState}`)}
     >
+      {isRadioOff && <AccessBanner />}
       <Row gap="sm" wrap>
         <TrainerChip onRidePowerFree={startPowerFree} />
         {trainerState === 'connected' && <SensorChip figure="powerW" place="indoor" />}

@@ -1,13 +1,18 @@
 import { useState } from 'react';
-import { useEngagedSensors, useRadioAccess, useTrainerStatus } from '../sensors/useSensors';
+import type { DeviceRole } from '../../domain/bluetooth/vocabulary';
+import { useEngagedSensors, useLiveSensors, useRadioAccess, useTrainerStatus } from '../sensors/useSensors';
 import { useAction } from '../useAction';
 import { useApp } from '../useApp';
 import { useRidePlan, type RidePlan } from './useRidePlan';
 
+// A power meter or a speed sensor makes a ride of a trainer that has no radio.
+const MOVERS: (DeviceRole | null)[] = ['trainer', 'powerMeter', 'speedCadence'];
+
 export interface IndoorSetup {
   plan: RidePlan;
-  /** Why only a power-free ride is possible. */
-  noBluetooth: 'denied' | 'unsupported' | null;
+  /** Only a power-free ride is possible. */
+  noBluetooth: boolean;
+  isRadioOff: boolean;
   trainerState: 'unpaired' | 'connecting' | 'connected';
   isStarting: boolean;
   /** Start found nothing to ride on, so the pairing sheet is open. */
@@ -16,14 +21,14 @@ export interface IndoorSetup {
   startPowerFree(): void;
   /** Goes on with the start if the rider connected something. */
   finishPairing(): void;
-  openSettings?(): unknown;
 }
 
 export function useIndoorSetup(): IndoorSetup {
-  const { recording, sensors, trainer, ports } = useApp();
+  const { recording } = useApp();
   const plan = useRidePlan();
   const access = useRadioAccess();
   const { link } = useTrainerStatus();
+  const hasEquipment = useLiveSensors(({ devices }) => devices.some(({ role }) => MOVERS.includes(role)));
   const [isPairing, setPairing] = useState(false);
   const begin = useAction((isPowerFree: boolean) => {
     setPairing(false);
@@ -31,21 +36,15 @@ export function useIndoorSetup(): IndoorSetup {
   });
   useEngagedSensors('indoor');
 
-  // A power meter or a speed sensor makes a ride of a trainer that has no radio.
-  function hasEquipment(): boolean {
-    const { powerW, wheelSpeedMs } = sensors.current();
-    return trainer.status().link !== 'unpaired' || powerW !== null || wheelSpeedMs !== null;
-  }
-
   return {
     plan,
     isPairing,
-    noBluetooth: access === 'denied' || access === 'unsupported' ? access : null,
+    noBluetooth: access === 'denied' || access === 'unsupported',
+    isRadioOff: access === 'off',
     trainerState: link === 'unpaired' || link === 'connected' ? link : 'connecting',
     isStarting: begin.busy,
-    start: () => (hasEquipment() ? begin.run(false) : setPairing(true)),
+    start: () => (hasEquipment ? begin.run(false) : setPairing(true)),
     startPowerFree: () => begin.run(true),
-    finishPairing: () => (hasEquipment() ? begin.run(false) : setPairing(false)),
-    openSettings: ports.device.openSettings,
+    finishPairing: () => (hasEquipment ? begin.run(false) : setPairing(false)),
   };
 }

@@ -64,10 +64,6 @@ export const rideSetup = {
   },
   powerFreeMode: 'Power-free mode',
   powerFreeBody: 'The timer, workout targets and laps all work. No power or distance is recorded.',
-  noBluetooth: {
-    denied: 'Bluetooth access is denied',
-    unsupported: 'Bluetooth is not available here',
-  },
   sensors: 'Sensors',
   chooseWorkout: 'Choose a workout',
   changeWorkout: 'Change workout',
