@@ -1,6 +1,26 @@
 import type { ReactNode } from 'react';
-import { Screen } from '../../components/ui';
+import { NoRidesCard } from '../../components/history/NoRidesCard';
+import { RideList } from '../../components/history/RideList';
+import { RideDetailView } from '../../components/rideDetail/RideDetailView';
+import { Screen, SplitView } from '../../components/ui';
+import { useRideHistory } from '../../src/hooks/history/useRideHistory';
 
 export default function RideHistoryScreen(): ReactNode {
-  return <Screen />;
+  const history = useRideHistory();
+  const { periods, shownId, open } = history;
+  if (periods.charted.data?.firstDay === null) {
+    return (
+      <Screen>
+        <NoRidesCard />
+      </Screen>
+    );
+  }
+  return (
+    <SplitView
+      list={<RideList history={history} />}
+      detail={
+        shownId && <RideDetailView key={shownId} rideId={shownId} onOpen={open} onLeave={() => open(null)} />
+      }
+    />
+  );
 }

@@ -7,8 +7,6 @@ import { CHANNELS, readingAt, type Samples } from '../samples';
 const HEADING_BASELINE_M = 40;
 const HEADING_REACH_ROWS = 60;
 
-export const hasTrack = ({ lat }: Samples): boolean => lat.some((stored) => stored !== CHANNELS.lat.missing);
-
 /** Where the rider was at that row. In a GPS gap the marker waits at the last fix: it never crosses one. */
 export function markerAt(samples: Samples, row: number): MapMarker | null {
   const { lat, lon, trackBreak, length } = samples;
