@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { POWER_BANDS } from '../../src/domain/records/rider';
 import { GUIDANCES } from '../../src/domain/records/workout';
 import { GENERATED_DURATION_S, LEVELS } from '../../src/domain/workouts';
 import { useFormat } from '../../src/hooks/usePreferences';
 import type { WorkoutBuilder } from '../../src/hooks/workouts/useWorkoutBuilder';
+import { RADIUS, SPACE } from '../../src/theme';
 import { clamp } from '../../src/utils/numbers';
-import { Banner, ChipGroup, IconButton, Row, SegmentedControl, Stack, Text } from '../ui';
-import { PURPOSE_LOOKS } from './purposeLooks';
+import { Banner, Card, ChipGroup, IconButton, SegmentedControl, Stack, Text } from '../ui';
 
 const PURPOSES = [...POWER_BANDS, 'recovery', 'openers', 'effort_test'] as const;
 
@@ -37,7 +38,7 @@ function SizeStepper({ choices, choose }: WorkoutBuilder): ReactNode {
   const nudge = (direction: 1 | -1): void =>
     choose({ [sizedBy]: clamp(size + direction * step * (size + direction > coarseFrom ? 3 : 1), min, max) });
   return (
-    <Row>
+    <Card style={styles.stepper}>
       <IconButton
         icon="remove-circle-outline"
         tone={size > min ? 'primary' : 'outline'}
@@ -55,7 +56,7 @@ function SizeStepper({ choices, choose }: WorkoutBuilder): ReactNode {
         label={t('workouts.builder.more')}
         onPress={() => nudge(1)}
       />
-    </Row>
+    </Card>
   );
 }
 
@@ -78,7 +79,6 @@ export function BuilderControls({ builder }: { builder: WorkoutBuilder }): React
             choices={PURPOSES.map((value) => ({
               value,
               title: t(`workouts.purposes.${value}`),
-              icon: PURPOSE_LOOKS[value].icon,
             }))}
             value={purpose}
             onChange={(value) => choose({ purpose: value, variant: 0 })}
@@ -153,3 +153,7 @@ export function BuilderControls({ builder }: { builder: WorkoutBuilder }): React
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  stepper: { flexDirection: 'row', alignItems: 'center', padding: SPACE.xs, borderRadius: RADIUS.button },
+});

@@ -7,7 +7,6 @@ import type { Measure } from '../../src/i18n/formatter';
 import { RADIUS, tint } from '../../src/theme';
 import { clamp } from '../../src/utils/numbers';
 import { Icon, Row, Text } from '../ui';
-import { scaledType } from './scaledType';
 
 const STANDINGS = {
   under: { icon: 'arrow-up', tone: 'primary' },
@@ -41,7 +40,7 @@ export function TargetGauge({ range: { low, high }, actual, measure, scale }: Ta
       </View>
       <Row gap="xs" style={[styles.words, { minWidth: 136 * scale }]}>
         <Icon name={icon} tone={tone} size={14 * scale} />
-        <Text variant="control" tone={tone} style={scaledType('control', scale)}>
+        <Text variant="control" tone={tone} scale={scale}>
           {t(`workouts.strip.standings.${standing}`, { actual: measure(actual ?? NaN).text })}
         </Text>
       </Row>

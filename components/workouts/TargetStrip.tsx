@@ -12,7 +12,6 @@ import { useTargetStrip, type TargetStripModel } from '../../src/hooks/workouts/
 import { RADIUS, SPACE, tint, type Tone } from '../../src/theme';
 import { IconTile, Row, Stack, Text } from '../ui';
 import { RescueControls } from './RescueControls';
-import { scaledType } from './scaledType';
 import { TargetGauge } from './TargetGauge';
 import { WorkoutProfile } from './WorkoutProfile';
 
@@ -35,7 +34,7 @@ function Message({
   const { t } = useTranslation();
   const format = useFormat();
   const line = (words: string, tone: Tone, role?: 'alert'): ReactNode => (
-    <Text variant="control" tone={tone} role={role} numberOfLines={3} style={scaledType('control', scale)}>
+    <Text variant="control" tone={tone} role={role} numberOfLines={3} scale={scale}>
       {words}
     </Text>
   );
@@ -84,13 +83,13 @@ function RunningStep(props: StepProps): ReactNode {
   const figure = {
     variant: 'stat',
     maxFontSizeMultiplier: MAX_FONT_SCALE,
-    style: scaledType('stat', scale),
+    scale,
   } as const;
   const caption = {
     variant: 'label',
     tone: 'muted',
     numberOfLines: 1,
-    style: scaledType('label', scale),
+    scale,
   } as const;
 
   return (
@@ -122,7 +121,7 @@ function RunningStep(props: StepProps): ReactNode {
           scale={scale}
         />
       ) : (
-        <Text variant="control" style={scaledType('control', scale)}>
+        <Text variant="control" scale={scale}>
           {t(`workouts.feels.${effort}`)}
         </Text>
       )}
@@ -153,10 +152,10 @@ export function TargetStrip({ scale = 1 }: { scale?: number }): ReactNode {
         <Row style={styles.finished}>
           <IconTile name="checkmark-done" tone="success" size={40 * scale} />
           <Stack gap="none" grow>
-            <Text variant="heading" style={scaledType('heading', scale)}>
+            <Text variant="heading" scale={scale}>
               {t('workouts.strip.finishedTitle')}
             </Text>
-            <Text variant="caption" tone="muted" style={scaledType('caption', scale)}>
+            <Text variant="caption" tone="muted" scale={scale}>
               {t('workouts.strip.finishedBody')}
             </Text>
           </Stack>

@@ -1,6 +1,6 @@
 import { memo, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Line, Path, Rect } from 'react-native-svg';
+import { Path, Rect } from 'react-native-svg';
 import type { WorkoutPlan, WorkoutStep } from '../../src/domain/records/workout';
 import { plannedDurationS } from '../../src/domain/workouts/planLoad';
 import { likelyWattsAt, stepZone } from '../../src/domain/workouts/targets';
@@ -13,7 +13,7 @@ interface WorkoutProfileProps {
   plan: Pick<WorkoutPlan, 'name' | 'steps'>;
   ftpW: number;
   height?: number;
-  /** Draws the time axis, and a dashed line at FTP. */
+  /** Draws the time axis, and a line at FTP. */
   detailed?: boolean;
   /** Seconds into the workout. What lies behind the cursor is dimmed. */
   cursorS?: number;
@@ -79,23 +79,17 @@ export function WorkoutProfile({
       label={t('workouts.profile', { name })}
       height={height}
       x={{ from: 0, to: totalS, ...(detailed && { ticks: timeTicks(totalS), label: format.duration }) }}
-      y={{ from: 0, to: topW }}
+      y={{
+        from: 0,
+        to: topW,
+        ...(detailed && { ticks: [ftpW], label: () => t('glossary.terms.ftp.short') }),
+      }}
     >
       {(plot) => {
         const cursor = cursorS === undefined ? null : plot.x(Math.min(cursorS, totalS));
         return (
           <>
             <Bars steps={steps} ftpW={ftpW} plot={plot} />
-            {detailed && (
-              <Line
-                x1={0}
-                x2={plot.right}
-                y1={plot.y(ftpW)}
-                y2={plot.y(ftpW)}
-                stroke={palette.muted}
-                strokeDasharray="3 5"
-              />
-            )}
             {cursor !== null && (
               <>
                 <Rect width={cursor} height={plot.bottom} fill={palette.card} opacity={0.6} />

@@ -1,6 +1,6 @@
 import type { WorkoutPlan, WorkoutStep } from '../../records/workout';
 import { targetWattsAt } from '../targets';
-import { holding, watchCadence, type StallGuard } from './stallGuard';
+import { afterPause, holding, loadShare, watchCadence, type StallGuard } from './stallGuard';
 import {
   changeIntensity,
   extendStep,
@@ -20,6 +20,8 @@ export interface Player {
   guard: StallGuard;
   /** In a ramp test: since when the rider has been well short of the step. */
   fadingSinceS: number | null;
+  /** When power was last seen. */
+  poweredAtS: number;
   /** Cues have sounded up to here, so a timer that is corrected backwards repeats none. */
   cuedToS: number;
 }
@@ -43,10 +45,20 @@ const COUNTDOWN_S = 3;
 const FADED_SHARE = 0.85;
 // Longer than the load takes to come back after a pause.
 const FADED_FOR_S = 15;
+const LONGEST_DROPOUT_S = 30;
 
 export function startPlayer(plan: WorkoutPlan, adjustments: Adjustments, timerS: number): Player {
   const timeline = timelineOf(plan, adjustments);
-  return { plan, adjustments, timeline, timerS, guard: holding(), fadingSinceS: null, cuedToS: timerS };
+  return {
+    plan,
+    adjustments,
+    timeline,
+    timerS,
+    guard: holding(),
+    fadingSinceS: null,
+    poweredAtS: -Infinity,
+    cuedToS: timerS,
+  };
 }
 
 function adjusted(player: Player, adjustments: Adjustments): Player {
@@ -72,7 +84,8 @@ function skipped(player: Player): Player {
 /** A rider who is still going at the top of the ramp gets another step. */
 function rampGrownTo(player: Player, { timerS, powerW }: Tick): Player {
   let grown = player;
-  while (powerW && timerS >= grown.timeline.startsS[afterRamp(grown.timeline)]) {
+  const isGoing = Boolean(powerW) || timerS - player.poweredAtS <= LONGEST_DROPOUT_S;
+  while (isGoing && timerS >= grown.timeline.startsS[afterRamp(grown.timeline)]) {
     grown = adjusted(grown, { ...grown.adjustments, addedRampSteps: grown.adjustments.addedRampSteps + 1 });
   }
   return grown;
@@ -110,13 +123,17 @@ function cueBetween(before: Player, { timeline, timerS }: Player): PlayerCue | n
 export function advance(player: Player, tick: Tick): { player: Player; cue: PlayerCue | null } {
   const { timerS } = tick;
   if (!tick.isRiding) {
-    return { player: { ...player, timerS, guard: holding(timerS), fadingSinceS: null }, cue: null };
+    return {
+      player: { ...player, timerS, guard: afterPause(player.guard, timerS), fadingSinceS: null },
+      cue: null,
+    };
   }
   let next = { ...(isOnRamp(player) ? rampGrownTo(player, tick) : player), timerS };
   next.guard = watchCadence(player.guard, timerS, tick.cadence, currentStep(next)?.cadenceRpm);
+  if (tick.powerW) next.poweredAtS = timerS;
   next.cuedToS = Math.max(player.cuedToS, timerS);
   if (isOnRamp(next)) {
-    next = rampJudged(next, player.guard.phase === 'holding' && next.guard.phase === 'released', tick);
+    next = rampJudged(next, loadShare(player.guard, timerS) === 1 && next.guard.phase === 'released', tick);
   }
   return { player: next, cue: cueBetween(player, next) };
 }

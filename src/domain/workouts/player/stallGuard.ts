@@ -1,3 +1,5 @@
+import { clamp } from '../../../utils/numbers';
+
 /**
  * In ERG, a falling cadence raises the resistance, which lowers the cadence further. The guard lets go
  * before the pedals stop, and brings the load back gently.
@@ -18,6 +20,14 @@ const RELEASED_W = 30;
 export function holding(rampFromS = -Infinity, isArmed = false): StallGuard {
   return { phase: 'holding', isArmed, slowSinceS: null, rampFromS };
 }
+
+/** After a pause the rider starts from rest, so the load builds up again. */
+export const afterPause = (guard: StallGuard, timerS: number): StallGuard =>
+  holding(timerS, guard.phase === 'released' || guard.isArmed);
+
+/** The share of the target that the trainer is given. */
+export const loadShare = (guard: StallGuard, timerS: number): number =>
+  guard.phase === 'released' ? 0 : clamp((timerS - guard.rampFromS) / RAMP_BACK_S, 0, 1);
 
 /** A step that asks for slow pedalling lowers the bar with it. */
 const stallRpm = (wantedRpm = Infinity): number => Math.min(STALL_RPM, wantedRpm - SPIN_UP_MARGIN_RPM);
@@ -46,6 +56,5 @@ export function watchCadence(
 
 export function guardedWatts(guard: StallGuard, timerS: number, targetW: number): number {
   const floorW = Math.min(RELEASED_W, targetW);
-  const share = guard.phase === 'released' ? 0 : Math.min(1, (timerS - guard.rampFromS) / RAMP_BACK_S);
-  return Math.round(floorW + (targetW - floorW) * share);
+  return Math.round(floorW + (targetW - floorW) * loadShare(guard, timerS));
 }
