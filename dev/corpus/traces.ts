@@ -1,6 +1,5 @@
 import { join } from 'node:path';
 import { isUsable } from '../../src/domain/track/fix';
-import { sum } from '../../src/utils/numbers';
 import { readFixes, replayTrace } from '../recording/traceFile';
 import { checkEntries, faultsIn, type CorpusCheck, type Expectation } from './expectations';
 
@@ -14,17 +13,13 @@ export const check: CorpusCheck = (folder) =>
     const { pressure_file: pressureFile } = entry.info;
     const pressurePath = typeof pressureFile === 'string' ? join(folder, pressureFile) : undefined;
     const { view, samples } = replayTrace(fixes, { pressurePath, autoPause: false });
-    const gapsM = samples.flatMap(({ trackBreak, distanceM }, index) =>
-      trackBreak ? (distanceM ?? 0) - (samples[index - 1].distanceM ?? 0) : [],
-    );
     const faults = faultsIn(
       {
         fix_count: fixes.length,
         dropped_fix_count: fixes.filter((fix) => !isUsable(fix)).length,
         duration_s: samples.length,
-        gap_count: gapsM.length,
+        gap_count: samples.filter(({ trackBreak }) => trackBreak).length,
         distance_bridging_gaps_m: view.distanceM,
-        distance_without_gaps_m: view.distanceM - sum(gapsM),
       },
       entry,
     );

@@ -2,7 +2,7 @@ import type { Sample } from '../samples';
 import { catchUp, EMPTY_ALTIMETER, readAltitude, type Altimeter } from '../track/altimeter';
 import { CRAWL_S, hasStopped, RESUME_ABOVE_MS, riddenSeconds } from '../track/autoPause';
 import { climbBy } from '../track/climb';
-import { isUsable } from '../track/fix';
+import { GAP_S, isUsable } from '../track/fix';
 import { decayedSpeed, EMPTY_TRACK, lockAt, takeFix, type TimedFix, type Track } from '../track/track';
 import { countMoment, NO_TOTALS, type Moment, type OutdoorTotals } from './outdoorTotals';
 import { pauseOf, RIDING, sensedAt, type Phase, type Ridden, type Sensed, type Span } from './second';
@@ -57,7 +57,7 @@ function observe(before: Outdoors, track: Track, timeS: number, sensed: Sensed):
     riseM: altimeter.riseM,
     isBarometric: altimeter.isBarometric,
     elevationM: track.lock && altimeter.elevationM,
-    position: lock && lock.countedAt,
+    position: lock && lock.position,
     headingDeg: lock && lock.headingDeg,
     breakCount: track.breakCount,
   };
@@ -85,8 +85,7 @@ function whilePaused(motion: Outdoors, moment: Moment, phase: Phase): Ridden<Out
     return { motion: { ...motion, isOverruled: !hasStopped(motion.speeds) }, phase, samples: [] };
   }
   const undecided = [...motion.undecided.slice(1 - CRAWL_S), moment];
-  const positions = undecided.map(({ position }) => position);
-  const riddenS = riddenSeconds(motion.speeds, positions, motion.track.lock?.fastFixCount ?? 0);
+  const riddenS = riddenSeconds(motion.speeds, undecided, motion.track.lock?.fastFixCount ?? 0);
   return riddenS > 0
     ? count(motion, undecided.slice(-riddenS), RIDING)
     : { motion: { ...motion, undecided }, phase, samples: [] };
@@ -112,24 +111,26 @@ export function rideOutdoors(
   span: Span,
   fixes: readonly TimedFix[],
 ): Ridden<Outdoors> {
+  const wasSuspended = span.isAsleep || span.toS - span.fromS > GAP_S;
   const samples: Sample[] = [];
   let motion = before;
   let phase = startPhase;
   let next = fixes.findLastIndex(({ timeS }) => timeS <= before.fixS) + 1;
+  let gap: { next: number; isRidden: boolean } | undefined;
   let sleptS = 0;
 
   for (let timeS = span.fromS; timeS < span.toS; timeS++) {
     let { track } = motion;
     while (next < fixes.length && fixes[next].timeS <= timeS + 1) track = takeFix(track, fixes, next++);
-    if (track.lock === motion.track.lock && !lockAt(track, timeS + 1)) {
-      // With the app asleep and no fix, only the next position can tell whether this second was ridden.
-      const isUnseen = span.isAsleep && phase.status === 'riding';
-      if (isUnseen) sleptS++;
-      const isIdle = phase.status !== 'riding' && timeS + 1 < span.toS;
-      if (isIdle || (isUnseen && !isRiddenGap(track, fixes, next))) {
+    if (wasSuspended && track.lock === motion.track.lock) {
+      // With neither the app nor a fix to witness it, only the next position tells if this was ridden.
+      if (gap?.next !== next) gap = { next, isRidden: isRiddenGap(track, fixes, next) };
+      const isLost = !lockAt(track, timeS + 1);
+      if (phase.status === 'riding' ? span.isAsleep && !gap.isRidden : isLost) {
         if (track !== motion.track) motion = { ...motion, track };
         continue;
       }
+      if (isLost && gap.isRidden) sleptS++;
     }
     const ridden = decide(...observe(motion, track, timeS, sensedAt(span, timeS)), phase);
     ({ motion, phase } = ridden);

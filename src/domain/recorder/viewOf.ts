@@ -51,9 +51,9 @@ export function viewOf({ setup, live, sensed }: Recorder): RideView {
   const moving = motion.kind === 'indoor' ? indoorView(motion) : outdoorView(motion, clockS, sensed);
   const distanceM = distanceOf(live);
   return {
+    setup,
     ...moving,
     speedMs: phase.status === 'riding' || moving.speedMs === null ? moving.speedMs : 0,
-    setup,
     status: phase.status,
     pause: pauseOf(phase),
     timerS,

@@ -1,3 +1,4 @@
+import { clamp } from '../../utils/numbers';
 import { median, smoothed } from './smoothing';
 
 const MEDIAN_S = 5;
@@ -6,6 +7,8 @@ const GPS_SMOOTHING_S = 30;
 /** A receiver's first altitudes are often far out. */
 const GPS_WARM_UP_S = 8;
 const DRIFT_CORRECTION_S = 900;
+/** In metres a second. A faster drift is the GPS wandering, not the weather. */
+const FASTEST_WEATHER = 18 / 3600;
 
 /** Elevation moves by the changes of whichever sensor is there, so a change of sensor makes no jump. */
 export interface Altimeter {
@@ -79,7 +82,7 @@ function withGps(sensed: Altimeter, measuredM: number): Altimeter {
     return {
       ...counted,
       elevationM: elevationM + driftM / Math.min(calibratedS, DRIFT_CORRECTION_S),
-      riseM: sensed.riseM + driftM / DRIFT_CORRECTION_S,
+      riseM: sensed.riseM + clamp(driftM / DRIFT_CORRECTION_S, -FASTEST_WEATHER, FASTEST_WEATHER),
     };
   }
   const stepM = change(sensed.gpsM, gpsM) ?? 0;

@@ -9,6 +9,8 @@ const FAST_FIXES_TO_RESUME = 2;
 /** How long a climb too slow for `RESUME_ABOVE_MS` takes to prove itself. */
 export const CRAWL_S = 20;
 const JITTERS_OF_DOUBT = 3;
+/** A rider who reappears this far on rode off unseen, even if they have stopped again. */
+const RIDDEN_GAP_M = 100;
 
 const mean = (values: readonly number[]): number => sum(values) / values.length;
 
@@ -30,19 +32,20 @@ export function hasStopped(speeds: readonly number[]): boolean {
 
 /**
  * How many of a pause's last seconds were ridden, or 0 while the rider stands.
- * `speeds` and `positions` both end now, and `positions` reach back no further than the pause.
+ * `speeds` and `steps` both end now, and `steps` reach back no further than the pause.
  */
 export function riddenSeconds(
   speeds: readonly number[],
-  positions: readonly (Position | null)[],
+  steps: readonly { position: Position | null; stepM: number }[],
   fastFixCount: number,
 ): number {
-  const paused = speeds.slice(-positions.length);
+  const paused = speeds.slice(-steps.length);
   if (fastFixCount >= FAST_FIXES_TO_RESUME) {
     return paused.length - 1 - paused.findLastIndex((speed) => speed < STOP_BELOW_MS);
   }
-  const from = positions[0];
-  const to = positions.at(-1);
+  const { position: from } = steps[0];
+  const { position: to, stepM } = steps[steps.length - 1];
+  if (stepM > RIDDEN_GAP_M) return 1;
   if (paused.length < CRAWL_S || !from || !to) return 0;
   const isCrawling = Math.min(mean(paused), metresBetween(from, to) / (CRAWL_S - 1)) >= STOP_BELOW_MS;
   return isCrawling ? CRAWL_S - paused.findIndex((speed) => speed >= STOP_BELOW_MS) : 0;

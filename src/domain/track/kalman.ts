@@ -65,8 +65,10 @@ export function firstEstimate(fix: Measured, velocity: Velocity | null): Estimat
 
 export function predict(estimate: Estimate, stepS: number): Estimate {
   const { eastMs, northMs, positionVariance, covariance, velocityVariance } = estimate;
+  const { lat, lon } = moved(estimate, eastMs * stepS, northMs * stepS);
   return {
-    ...moved(estimate, eastMs * stepS, northMs * stepS),
+    lat,
+    lon,
     eastMs,
     northMs,
     positionVariance:
@@ -85,8 +87,10 @@ export function correctVelocity(estimate: Estimate, measured: Velocity): Estimat
   const velocityGain = velocityVariance / (velocityVariance + VELOCITY_VARIANCE);
   const east = measured.eastMs - eastMs;
   const north = measured.northMs - northMs;
+  const { lat, lon } = moved(estimate, positionGain * east, positionGain * north);
   return {
-    ...moved(estimate, positionGain * east, positionGain * north),
+    lat,
+    lon,
     eastMs: eastMs + velocityGain * east,
     northMs: northMs + velocityGain * north,
     positionVariance: positionVariance - positionGain * covariance,
@@ -103,8 +107,10 @@ export function correctPosition(estimate: Estimate, fix: Measured): Estimate | n
   if ((eastM ** 2 + northM ** 2) / spread > WILD_INNOVATION) return null;
   const positionGain = positionVariance / spread;
   const velocityGain = covariance / spread;
+  const { lat, lon } = moved(estimate, positionGain * eastM, positionGain * northM);
   return {
-    ...moved(estimate, positionGain * eastM, positionGain * northM),
+    lat,
+    lon,
     eastMs: eastMs + velocityGain * eastM,
     northMs: northMs + velocityGain * northM,
     positionVariance: positionVariance * (1 - positionGain),

@@ -15,6 +15,8 @@ import {
 } from './kalman';
 
 const HOLD_BELOW_MS = 0.5;
+/** A longer stride would cut a hairpin short. */
+const CORNERING_STRIDE_M = 8;
 const FASTEST_MS = 40;
 /** In m/s². A reported speed that rises faster is a glitch. */
 const WILD_ACCELERATION = 20;
@@ -35,8 +37,10 @@ export interface Lock {
   /** The receiver's own speed where it has one, because that shows a stop seconds sooner. */
   speedMs: number;
   headingDeg: number | null;
-  /** Where the odometer last advanced. */
-  countedAt: Position;
+  /** The estimate, held still while the rider stands. */
+  position: Position;
+  /** Distance is measured in straight strides longer than the noise, which would add to every short step. */
+  stride: { from: Position; reachM: number };
   /** Fixes in a row that were fast enough to end a pause. */
   fastFixCount: number;
 }
@@ -71,12 +75,14 @@ function reportedVelocity(speedMs: number | null, headingDeg: number | null): Ve
 }
 
 function lockOn(fix: TimedFix, estimate: Estimate, speedMs: number, before: Lock | null): Lock {
+  const position = { lat: estimate.lat, lon: estimate.lon };
   return {
     fix,
     estimate,
     speedMs,
     headingDeg: speedOf(estimate) >= STOP_BELOW_MS ? headingOf(estimate) : (before?.headingDeg ?? null),
-    countedAt: { lat: estimate.lat, lon: estimate.lon },
+    position,
+    stride: { from: position, reachM: 0 },
     fastFixCount: speedMs > RESUME_ABOVE_MS ? (before?.fastFixCount ?? 0) + 1 : 0,
   };
 }
@@ -93,18 +99,22 @@ function filtered(lock: Lock, fix: TimedFix): Lock | null {
 function follow(track: Track, before: Lock, fix: TimedFix): Track {
   const lock = filtered(before, fix);
   if (!lock) return track;
-  const stepM = metresBetween(before.countedAt, lock.countedAt);
-  // A standing receiver wanders, so at walking pace only a move beyond its error counts.
-  const hasMoved =
-    speedOf(lock.estimate) >= HOLD_BELOW_MS && (lock.speedMs >= STOP_BELOW_MS || stepM > errorOf(fix));
-  return hasMoved
-    ? { ...track, lock, odometerM: track.odometerM + stepM }
-    : { ...track, lock: { ...lock, countedAt: before.countedAt } };
+  const { from } = before.stride;
+  const reachM = Math.max(before.stride.reachM, metresBetween(from, lock.position));
+  const strideM = lock.fastFixCount > 0 ? Math.min(errorOf(fix), CORNERING_STRIDE_M) : errorOf(fix);
+  const isStanding =
+    speedOf(lock.estimate) < HOLD_BELOW_MS || (lock.speedMs < STOP_BELOW_MS && reachM < strideM);
+  if (isStanding) return { ...track, lock: { ...lock, position: before.position, stride: before.stride } };
+  return {
+    ...track,
+    lock: reachM < strideM ? { ...lock, stride: { from, reachM } } : lock,
+    odometerM: track.odometerM + reachM - before.stride.reachM,
+  };
 }
 
 function restart(track: Track, fix: TimedFix, followers: readonly TimedFix[]): Track {
   const before = track.lock;
-  const jumpM = before ? metresBetween(before.countedAt, fix) : 0;
+  const jumpM = before ? metresBetween(before.position, fix) : 0;
   const sinceS = before ? fix.timeS - before.fix.timeS : Infinity;
   const isReachable = jumpM / sinceS <= FASTEST_MS;
   // A first 0 may be a receiver that has no speed yet.

@@ -116,11 +116,11 @@ export function createActiveRide(
     },
 
     snapshot: () => ({
-      ...viewOf(ride.recorder),
       isRecovered,
       isWriteFailing: journal.isFailing(),
       locationProblem: inputs?.locationProblem() ?? null,
       sampleCount: samples.length,
+      ...viewOf(ride.recorder),
     }),
 
     keep(key, value) {
