@@ -11,6 +11,7 @@ import type { BluetoothParts } from './bluetooth';
 import type { Core } from './core';
 import type { RiderParts } from './rider';
 import type { RoutesParts } from './routes';
+import type { SyncParts } from './sync';
 
 export interface RecordingParts {
   recording: RecordingService;
@@ -20,7 +21,7 @@ export interface RecordingParts {
 }
 
 export async function wireRecording(
-  app: Core & RiderParts & RoutesParts & BluetoothParts,
+  app: Core & RiderParts & RoutesParts & BluetoothParts & SyncParts,
 ): Promise<RecordingParts> {
   const { db, rides, sensors, trainer, report } = app;
   const recordingPreferences = await app.persistedStore('recording', recordingPreferencesSchema);
@@ -33,6 +34,7 @@ export async function wireRecording(
     trainer,
     report,
     findCourse: app.routes.course,
+    holdBackgroundWork: app.sync.hold,
     preferences: recordingPreferences,
     publishPreview: gpsPreview.setState,
   });

@@ -5,6 +5,7 @@ import type { CancelTimer, Clock } from '../../ports/clock';
 import type { RecordingPorts } from '../../ports/recording';
 import type { Device } from '../../ports/system';
 import type { Sensors, Trainer } from '../../ports/trainer';
+import type { Unsubscribe } from '../../utils/emitter';
 import { watchLocation } from './locationWatch';
 import type { LocationProblem } from './recordingTypes';
 
@@ -15,6 +16,8 @@ export interface InputSources extends RecordingPorts {
   device: Device;
   sensors: Sensors;
   trainer: Pick<Trainer, 'status'>;
+  /** Defers work that would compete with a ride for the processor and the disk. */
+  holdBackgroundWork(): Unsubscribe;
 }
 
 interface Listeners {
@@ -58,6 +61,7 @@ export function openRideInputs(
 
   const stops = [
     () => cancelTick(),
+    sources.holdBackgroundWork(),
     device.keepAwake(),
     device.onForegroundChange((isForeground) => (isForeground ? onInput() : onBackground())),
     sensors.engage(kind),
