@@ -1,32 +1,56 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StartButtons } from '../../components/today/StartButtons';
-import { Card, Screen, Text } from '../../components/ui';
-import { useDevice } from '../../src/hooks/useDevice';
+import { EventRow } from '../../components/events/EventRow';
+import { BlockCard } from '../../components/today/BlockCard';
+import { BlockReviewCard } from '../../components/today/BlockReviewCard';
+import { CalibrationSection } from '../../components/today/CalibrationSection';
+import { FocusCard } from '../../components/today/FocusCard';
+import { FormCard } from '../../components/today/FormCard';
+import { RiddenCard } from '../../components/today/RiddenCard';
+import { SessionCard } from '../../components/today/SessionCard';
+import { TomorrowCard } from '../../components/today/TomorrowCard';
+import { WeekSoFarCard } from '../../components/today/WeekSoFarCard';
+import { Card, Columns, Loaded, Screen } from '../../components/ui';
+import type { Briefing } from '../../src/domain/coach/briefing';
+import { useTodayScreen } from '../../src/hooks/coach/useTodayScreen';
+
+function Dashboard({ briefing }: { briefing: Briefing }): ReactNode {
+  const { ridden, session, endedBlock, nextEvent } = briefing;
+  const isDone = ridden !== null && ridden.verdict !== 'begun';
+  return (
+    <Columns
+      first={
+        <>
+          {!isDone && <SessionCard briefing={briefing} />}
+          {ridden && <RiddenCard ridden={ridden} briefing={briefing} />}
+          {(isDone || !session.workout) && <TomorrowCard briefing={briefing} />}
+          <WeekSoFarCard briefing={briefing} />
+        </>
+      }
+      second={
+        <>
+          <FormCard load={briefing.load} />
+          {nextEvent && (
+            <Card>
+              <EventRow event={nextEvent} today={briefing.date} />
+            </Card>
+          )}
+          {endedBlock && <BlockReviewCard summary={endedBlock} />}
+          <BlockCard briefing={briefing} />
+          <FocusCard focus={briefing.choices.focus} />
+        </>
+      }
+    />
+  );
+}
 
 export default function TodayScreen(): ReactNode {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { hasFiles } = useDevice();
   return (
-    <Screen>
-      <Card icon="bicycle" title={t('today.calibrateTitle')}>
-        <Text tone="muted">{t('today.calibrateBody')}</Text>
-        <StartButtons
-          onStart={(kind) => navigation.navigate(kind === 'indoor' ? 'IndoorSetup' : 'OutdoorSetup')}
-        />
-      </Card>
-      {hasFiles && (
-        <Card
-          icon="download"
-          tone="plan"
-          title={t('today.importTitle')}
-          subtitle={t('today.importBody')}
-          label={t('today.importTitle')}
-          onPress={() => navigation.navigate('RideImport')}
-        />
-      )}
+    <Screen width="columns">
+      <Loaded from={useTodayScreen()}>
+        {(briefing) =>
+          briefing.hasRides ? <Dashboard briefing={briefing} /> : <CalibrationSection briefing={briefing} />
+        }
+      </Loaded>
     </Screen>
   );
 }

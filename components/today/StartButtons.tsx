@@ -1,45 +1,54 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import type { Session } from '../../src/domain/coach/session';
 import type { Ride } from '../../src/domain/records/ride';
+import { useSessionActions } from '../../src/hooks/coach/useTodayScreen';
 import { useDevice } from '../../src/hooks/useDevice';
 import { Button, Row, Stack } from '../ui';
 
+const KINDS = [
+  { kind: 'indoor', icon: 'play', title: 'today.startIndoor' },
+  { kind: 'outdoor', icon: 'navigate', title: 'today.startOutdoor' },
+] as const;
+
 interface StartButtonsProps {
-  onStart(kind: Ride['kind']): unknown;
-  /** For a day on which riding is not the advice. */
-  quiet?: boolean;
-  /** Shares the second row with "Start outdoor". */
+  /** Without one, they start a free ride. */
+  session?: Session;
+  /** The one that stands out; none when riding is not the advice. */
+  hero: Ride['kind'] | null;
+  /** Another button, which shares their last row if there is room. */
   children?: ReactNode;
 }
 
-export function StartButtons({ onStart, quiet, children }: StartButtonsProps): ReactNode {
+export function StartButtons({ session, hero, children }: StartButtonsProps): ReactNode {
   const { t } = useTranslation();
-  const indoor = { icon: 'play', title: t('today.startIndoor'), onPress: () => onStart('indoor') } as const;
-  const outdoor = useDevice().kind !== 'tv' && (
-    <Button
-      grow
-      variant={quiet ? 'neutral' : 'outline'}
-      icon="navigate"
-      title={t('today.startOutdoor')}
-      onPress={() => onStart('outdoor')}
-    />
-  );
+  const { start } = useSessionActions();
+  const isTv = useDevice().kind === 'tv';
+  const buttons = (areHeroes: boolean): ReactNode[] =>
+    KINDS.filter(({ kind }) => (kind === hero) === areHeroes && (kind === 'indoor' || !isTv)).map(
+      ({ kind, icon, title }) => (
+        <Button
+          key={kind}
+          icon={icon}
+          title={t(title)}
+          grow={!areHeroes}
+          variant={areHeroes ? 'hero' : 'outline'}
+          onPress={() => start(kind, session)}
+        />
+      ),
+    );
+  const others = buttons(false);
   return (
     <Stack gap="sm">
-      {quiet ? (
-        <Row gap="sm">
-          <Button grow variant="neutral" {...indoor} />
-          {outdoor}
-        </Row>
-      ) : (
-        <Button variant="hero" {...indoor} />
-      )}
-      {children || (!quiet && outdoor) ? (
-        <Row gap="sm">
-          {!quiet && outdoor}
-          {children}
-        </Row>
-      ) : null}
+      {buttons(true)}
+      <Row gap="sm" style={styles.even}>
+        {others}
+        {others.length < 2 && children}
+      </Row>
+      {others.length === 2 && children ? <Row>{children}</Row> : null}
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({ even: { alignItems: 'stretch' } });

@@ -15,7 +15,11 @@ CREATE TABLE blocks (
   id TEXT PRIMARY KEY,
   weakness TEXT NOT NULL,
   start_date TEXT NOT NULL,
+  ordinal INTEGER NOT NULL,
   weeks INTEGER NOT NULL,
-  status TEXT NOT NULL
+  status TEXT NOT NULL,
+  end_date TEXT,
+  picked_by_rider INTEGER NOT NULL,
+  before_w REAL
 )
 `;

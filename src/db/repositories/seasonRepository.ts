@@ -1,7 +1,8 @@
 import { blockSchema, seasonEventSchema, type Block, type SeasonEvent } from '../../domain/records/season';
+import type { Reader } from '../database';
 import { createRecordRepository } from '../recordRepository';
 
-export const eventRepository = createRecordRepository<SeasonEvent>({
+const events = createRecordRepository<SeasonEvent>({
   type: 'event',
   table: 'events',
   schema: seasonEventSchema,
@@ -17,9 +18,24 @@ export const eventRepository = createRecordRepository<SeasonEvent>({
   },
 });
 
+export const eventRepository = {
+  ...events,
+  list: (reader: Reader): Promise<SeasonEvent[]> =>
+    events.select(reader, 'ORDER BY start_date, priority, id'),
+};
+
 export const blockRepository = createRecordRepository<Block>({
   type: 'block',
   table: 'blocks',
   schema: blockSchema,
-  columns: { weakness: 'plain', startDate: 'plain', weeks: 'plain', status: 'plain' },
+  columns: {
+    weakness: 'plain',
+    startDate: 'plain',
+    ordinal: 'plain',
+    weeks: 'plain',
+    status: 'plain',
+    endDate: 'plain',
+    pickedByRider: 'flag',
+    beforeW: 'plain',
+  },
 });

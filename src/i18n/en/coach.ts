@@ -1,15 +1,14 @@
+export { events, rehearsal } from './coach/events';
+export { plan, trainingTime } from './coach/plan';
+export { reasons } from './coach/reasons';
+export { blocks, today } from './coach/today';
+
 export const coach = {
   availabilityTitle: 'Training time',
   eventsTitle: 'Events',
+  eventTitle: 'Race or trip',
   rehearsalTitle: 'Race rehearsal',
-} as const;
-
-export const today = {
-  startIndoor: 'Start indoor',
-  startOutdoor: 'Start outdoor',
-  calibrateTitle: 'Ride anything to calibrate',
-  calibrateBody:
-    'One ride is enough to start. From then on, each day opens on one session and the reason for it.',
-  importTitle: 'Import rides',
-  importBody: 'Bring your FIT, TCX or GPX files, and the coach starts from your real fitness.',
+  tss: '{{tss}} TSS',
+  /** date-fns patterns. */
+  weekdays: { long: 'EEEE', short: 'EEE' },
 } as const;
