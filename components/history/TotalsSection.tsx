@@ -84,7 +84,9 @@ export function TotalsSection({ periods }: { periods: PeriodBrowser }): ReactNod
                   isPossible: firstDay !== null && firstDay < from,
                 }}
                 forward={{ label: t(`history.later.${period}`), isPossible: stepsBack > 0 }}
-                onStep={(direction) => periods.show(period, stepsBack - direction)}
+                onStep={(direction) =>
+                  periods.show(periods.period, Math.max(0, periods.stepsBack - direction))
+                }
               />
               <TotalTiles totals={chosen} charted={total} onChart={setTotal} />
               <TotalsChart

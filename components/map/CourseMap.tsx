@@ -41,7 +41,12 @@ function SizedMap({ size, ...props }: CourseMapProps & { size: Size }): ReactNod
     <>
       <GestureDetector gesture={gestures.gesture} touchAction={gestures.takesEveryDrag ? 'none' : 'pan-y'}>
         <View collapsable={false} style={StyleSheet.absoluteFill}>
-          <SatelliteMap {...picture} satellite={satellite} isDragged={x !== 0 || y !== 0} />
+          <SatelliteMap
+            key={String(isTilted)}
+            {...picture}
+            satellite={satellite}
+            isDragged={x !== 0 || y !== 0}
+          />
           {satellite.status !== 'shown' && (
             <View
               accessible
@@ -58,7 +63,7 @@ function SizedMap({ size, ...props }: CourseMapProps & { size: Size }): ReactNod
           )}
         </View>
       </GestureDetector>
-      <MapScaleBar camera={camera} status={satellite.status} />
+      <MapScaleBar camera={camera} size={size} status={satellite.status} />
       <MapControls
         isTilted={isTilted}
         onTilt={setTilted}
@@ -77,6 +82,7 @@ export function CourseMap(props: CourseMapProps): ReactNode {
   return (
     <View style={[styles.frame, styles.ground]}>
       <View
+        testID="map"
         style={styles.inside}
         // A screen that is covered measures 0 in a browser.
         onLayout={({ nativeEvent: { layout } }) =>

@@ -69,7 +69,7 @@ const Scenery = memo(function Scenery({
   ...content
 }: MapContent & { lens: Lens; isFollowing: boolean }): ReactNode {
   const palette = usePalette();
-  const gridM = scaleOf(lens.camera, useFormat().units).metres;
+  const gridM = scaleOf(lens.camera, lens, useFormat().units).metres;
   const scene = drawScene(content, lens, { isFollowing, gridM });
   const layers = scene.layers.map((layer) => ({
     ...layer,
@@ -83,7 +83,7 @@ const Scenery = memo(function Scenery({
       <G fill="none" strokeLinecap="round" strokeLinejoin="round">
         {lens.camera.pitchDeg > 0 ? <RaisedRoads layers={layers} /> : <FlatRoads layers={layers} />}
       </G>
-      {scene.finish && <FinishPin at={scene.finish} />}
+      {scene.finish && <FinishPin fliesLeft={scene.finish.x > lens.width / 2} at={scene.finish} />}
       {scene.start && <StartPin at={scene.start} />}
     </>
   );
@@ -101,7 +101,7 @@ export function GridMap({ content, camera, size, isFollowing }: MapPicture): Rea
         lens={lens}
         isFollowing={isFollowing}
       />
-      {rider && <RiderPin at={rider} isChased={isFollowing && camera.pitchDeg > 0} />}
+      {rider && <RiderPin at={rider} chaseHeight={isFollowing && camera.pitchDeg > 0 ? size.height : null} />}
     </Svg>
   );
 }

@@ -19,10 +19,10 @@ export function StartPin({ at }: { at: ScreenPoint }): ReactNode {
 }
 
 /** A flag on a pole, so that it still shows on a loop, where the start covers its foot. */
-export function FinishPin({ at }: { at: ScreenPoint }): ReactNode {
+export function FinishPin({ at, fliesLeft }: { at: ScreenPoint; fliesLeft: boolean }): ReactNode {
   const { onFill, text } = usePalette();
   return (
-    <G transform={placed(at)}>
+    <G transform={`${placed(at)} scale(${fliesLeft ? -1 : 1} 1)`}>
       <Path d={FLAG} fill={text} stroke={text} strokeWidth={1.5} strokeLinejoin="round" />
       <Path d={CHEQUERS} fill={onFill} fillRule="evenodd" />
       <Circle r={END_RADIUS - 2} fill={onFill} stroke={text} strokeWidth={2} />
@@ -30,10 +30,12 @@ export function FinishPin({ at }: { at: ScreenPoint }): ReactNode {
   );
 }
 
-export function RiderPin({ at, isChased }: { at: RiderMark; isChased: boolean }): ReactNode {
+/** In the chase view it lies on the road, which is as wide as a share of the map's height. */
+export function RiderPin({ at, chaseHeight }: { at: RiderMark; chaseHeight: number | null }): ReactNode {
   const { onFill, primary, text } = usePalette();
+  const stretch = chaseHeight === null ? '1' : `${chaseHeight / 200} ${chaseHeight / 275}`;
   return (
-    <G testID="map-rider" transform={`${placed(at)}${isChased ? ' scale(1.5 1.1)' : ''}`}>
+    <G testID="map-rider" transform={`${placed(at)} scale(${stretch})`}>
       <Circle r={RIDER_RADIUS + 7} fill={text} fillOpacity={0.14} />
       {at.turnDeg === null ? (
         <Circle r={RIDER_RADIUS - 4} fill={primary} stroke={text} strokeWidth={3} />

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { Camera } from '../../src/domain/map/lens';
+import type { Camera, Size } from '../../src/domain/map/lens';
 import { scaleOf } from '../../src/domain/map/scale';
 import type { Satellite } from '../../src/hooks/map/useSatellite';
 import { themedStyles } from '../../src/hooks/usePalette';
@@ -13,11 +13,19 @@ import { Icon, Row, Text } from '../ui';
 const LOGO_CLEARANCE = 36;
 
 /** The scale, the way north lies when the map has turned, and why there is no imagery. */
-export function MapScaleBar({ camera, status }: { camera: Camera; status: Satellite['status'] }): ReactNode {
+export function MapScaleBar({
+  camera,
+  size,
+  status,
+}: {
+  camera: Camera;
+  size: Size;
+  status: Satellite['status'];
+}): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const format = useFormat();
-  const { metres, px, quantity } = scaleOf(camera, format.units);
+  const { metres, px, quantity } = scaleOf(camera, size, format.units);
   return (
     <Row gap="sm" style={[styles.corner, status === 'shown' && { bottom: LOGO_CLEARANCE }]}>
       <View style={[styles.bar, { width: px }]} />

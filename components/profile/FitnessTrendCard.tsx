@@ -14,6 +14,9 @@ import { Card, SegmentedControl, StatGrid, StatTile } from '../ui';
 const SPAN_DAYS = { weeks: 42, months: 182, year: 365, all: Infinity };
 type Span = keyof typeof SPAN_DAYS;
 
+// Today's point would otherwise be cut in half by the chart's edge.
+const CURSOR_ROOM = 0.035;
+
 const LINES = [
   { term: 'fitness', tone: 'primary', width: 3, valueOf: ({ ctl }: Load) => ctl },
   { term: 'fatigue', tone: 'focus', width: 1.5, valueOf: ({ atl }: Load) => atl },
@@ -58,7 +61,7 @@ export function FitnessTrendCard({ load: { firstDate, tss } }: { load: DailyLoad
           })}
           x={{
             from: -shownDays,
-            to: 0,
+            to: CURSOR_ROOM * shownDays,
             ticks: [...new Set([1, 2 / 3, 1 / 3, 0].map((share) => Math.round(-share * shownDays)))],
             label: (x) => format.date(dateAt(x), shownDays > SPAN_DAYS.months ? 'shortMonth' : 'day'),
           }}

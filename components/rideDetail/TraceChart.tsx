@@ -21,7 +21,7 @@ const LOOKS = {
   elevationM: { name: 'elevation', measure: 'height', icon: 'trending-up', tone: 'route', minSpan: 60 },
 } as const;
 
-const TIME_TICKS = 5;
+const TIME_TICKS = 4;
 
 interface TraceProps {
   trace: Trace;

@@ -27,9 +27,9 @@ function ripples(
 
 /** An invented loop of roughly that length, through rolling hills. */
 export function inventLoop(random: SeededRandom, { lengthM, surface, spacingM = 40 }: LoopShape): Course {
-  const radiusM = lengthM / 9;
+  const radiusM = lengthM / 8;
   const bends = [2, 3, 5, 8, 14, 25, 47, 90, 170, 330, 650].filter((count) => lengthM / count > 300);
-  const [east, north] = [0, 1].map(() => ripples(random, bends, (count) => (0.62 * radiusM) / count));
+  const [east, north] = [0, 1].map(() => ripples(random, bends, (count) => (0.95 * radiusM) / count ** 1.2));
   const hills = ripples(random, [1, 3, 5, 9, 17], (count) => lengthM / 260 / count);
   const ruler = new CheapRuler(ROAD_START.lat, 'meters');
   const steps = Math.round(lengthM / spacingM);

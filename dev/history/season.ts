@@ -11,7 +11,8 @@ import { COMMUTES, SAMPLE_BIKES, WEEK, type Session } from './sessions';
 import { simulateRide, type Body, type SimulatedRide } from './simulateRide';
 
 export const SEASON_WEEKS = 26;
-const MOTOR_W = 170;
+const MOTOR_W = 90;
+const FADE = 0.6;
 const COMMUTE_VARIANTS = 15;
 // The rider was at their best this many weeks ago, so that the all-time curve stands above the 90-day one.
 const PEAK_WEEKS_AGO = 19;
@@ -25,17 +26,18 @@ export interface SeasonSetting {
 
 type Ridden = SimulatedRide & { workout: WorkoutPlan | null };
 
-function ride(session: Session, weeksAgo: number, { ...body }: Body, random: SeededRandom): Ridden {
+function ride(session: Session, weeksAgo: number, usual: Body, random: SeededRandom): Ridden {
   const { where, efforts = [], cruise = 0.64 } = session;
-  const rider = { ...body, curve: [], criticalPower: { known: false as const, missingEffortsS: [] } };
+  const rider = { ...usual, curve: [], criticalPower: { known: false as const, missingEffortsS: [] } };
   const workout =
     typeof where === 'number'
       ? null
       : generateWorkout({ purpose: where, variant: weeksAgo }, { ...rider, guidance: 'power' });
   const plannedW = (workout?.steps ?? []).flatMap((step) =>
-    Array.from({ length: step.durationS }, (_, offsetS) => likelyWattsAt(step, offsetS, body.ftpW)),
+    Array.from({ length: step.durationS }, (_, offsetS) => likelyWattsAt(step, offsetS, usual.ftpW)),
   );
-  body.ftpW *= random.uniform(0.98, 1.01) + 0.08 * Math.exp(-(((weeksAgo - PEAK_WEEKS_AGO) / 3.5) ** 2));
+  const shape = random.uniform(0.98, 1.01) + 0.08 * Math.exp(-(((weeksAgo - PEAK_WEEKS_AGO) / 3.5) ** 2));
+  const body = { ...usual, ftpW: usual.ftpW * shape };
   const surface = session.type === 'road' || session.type === 'ebike' ? 'paved' : 'dirt';
   const outing = {
     course:
@@ -49,7 +51,10 @@ function ride(session: Session, weeksAgo: number, { ...body }: Body, random: See
     stop: session.hasCafeStop && { atS: 5000, forS: 1260 },
     effortAt(timeS: number): number | null {
       const effort = efforts.find(([startS, durationS]) => timeS >= startS && timeS < startS + durationS);
-      return plannedW[timeS] ?? (effort ? effort[2] * body.ftpW : null);
+      if (!effort) return plannedW[timeS] ?? null;
+      const [startS, durationS, share] = effort;
+      // The harder the effort, the more it fades.
+      return body.ftpW * (share + FADE * (share - 1) * (0.5 - (timeS - startS) / durationS));
     },
   };
   return { ...simulateRide(outing, body, random), workout };

@@ -48,8 +48,8 @@ export const WEEK: (Session | null)[][] = [
     outdoors('Town-sign sprints', 30, {
       startHour: 17,
       efforts: [
-        [900, 6, 4.2],
-        [1500, 20, 2.95],
+        [900, 14, 3.6],
+        [1500, 30, 2.7],
         [2300, 60, 2],
       ],
     }),

@@ -11,3 +11,9 @@ export function loadSeason(page: Page, size: 'a month' | 'a season' | '3,000 rid
 
 /** The rides in History's list, newest first. Each is a button whose name starts with the ride's. */
 export const listedRides = (page: Page) => page.getByTestId('listed-ride');
+
+/** Stores rides as an import would. Build them with `draftOf`. */
+export const addRides = (page: Page, ...drafts) =>
+  page.evaluate(async (all) => {
+    for (const draft of all) await cobblewatt.app.rides.add(draft);
+  }, drafts);

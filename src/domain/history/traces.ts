@@ -29,7 +29,7 @@ export function tracedReadingAt(samples: Samples, channel: TracedChannel, row: n
   return stored >= low && stored <= high ? stored / CHANNELS[channel].scale : null;
 }
 
-function traceOf(samples: Samples, channel: TracedChannel): Trace | null {
+export function traceOf(samples: Samples, channel: TracedChannel): Trace | null {
   const { length, [channel]: column } = samples;
   const [low, high] = believable(channel);
   const rowsPerPoint = Math.ceil(length / MAX_POINTS);

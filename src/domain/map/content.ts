@@ -32,7 +32,8 @@ export function surfaceRuns(segments: readonly Segment[]): SurfaceRuns {
 
 export function riderPlace({ course, progressM, track, marker }: MapContent): Place | null {
   if (!marker) return null;
-  const z = course ? heightAlong(course, progressM ?? 0) : (marker.elevationM ?? track?.z[track.length - 1]);
+  const onCourseM = course && progressM !== null ? heightAlong(course, progressM) : null;
+  const z = onCourseM ?? marker.elevationM ?? course?.z[0] ?? track?.z[track.length - 1];
   return { x: eastingOf(marker.lon), y: northingOf(marker.lat), z: z ?? 0 };
 }
 

@@ -150,7 +150,7 @@ describe('a long, dense course', () => {
           const camera = adjusted(followCamera(riding, SIZE, isTilted), { x, y, zoom: 2 ** level });
           const scene = drawScene(riding, createLens(camera, SIZE), {
             isFollowing: true,
-            gridM: scaleOf(camera, 'metric').metres,
+            gridM: scaleOf(camera, SIZE, 'metric').metres,
           });
           expect(scene.grid).not.toBe('');
           expect(JSON.stringify(scene)).not.toMatch(/NaN|Infinity/);
@@ -177,7 +177,7 @@ test('the chase view looks along the road, which stands higher where it climbs',
 test('a track across the date line is drawn the short way', () => {
   const content = onTrack(northwards(2, (row) => ({ lon: row === 0 ? 179.999 : -179.999 })));
   const lens = overview(content);
-  expect(scaleOf(lens.camera, 'metric').metres).toBeLessThanOrEqual(100);
+  expect(scaleOf(lens.camera, SIZE, 'metric').metres).toBeLessThanOrEqual(100);
   expect(linesInView(content, lens, false)).toHaveLength(1);
 });
 
@@ -185,13 +185,13 @@ test('the scale bar is a round length in the rider’s units, and true to the ma
   const content = onCourse(courseOf(road([{ lengthM: 10_000, headingDeg: 90 }])));
   const lens = overview(content);
   const { start, finish } = drawScene(content, lens, { isFollowing: false, gridM: 2000 });
-  expect(scaleOf(lens.camera, 'metric')).toEqual({
+  expect(scaleOf(lens.camera, SIZE, 'metric')).toEqual({
     quantity: 'distance',
     metres: 2000,
     px: expect.closeTo((finish.x - start.x) / 5, 0),
   });
-  expect(scaleOf(lens.camera, 'imperial').metres).toBeCloseTo(2 * 1609.344);
-  expect(scaleOf(adjusted(lens.camera, { x: 0, y: 0, zoom: 16 }), 'imperial')).toMatchObject({
+  expect(scaleOf(lens.camera, SIZE, 'imperial').metres).toBeCloseTo(2 * 1609.344);
+  expect(scaleOf(adjusted(lens.camera, { x: 0, y: 0, zoom: 16 }), SIZE, 'imperial')).toMatchObject({
     quantity: 'height',
     metres: expect.closeTo(500 * 0.3048),
   });

@@ -1,8 +1,8 @@
 import { UNITS, type UnitSystem } from '../../utils/units';
-import type { Camera } from './lens';
+import type { Camera, Size } from './lens';
 import { metresPerUnitAt } from './mercator';
 
-const MAX_BAR_PX = 84;
+const MAX_BAR_SHARE = 0.28;
 
 /** A round length in the rider's units: the scale bar, and the side of a grid square. */
 export interface MapScale {
@@ -12,9 +12,9 @@ export interface MapScale {
   quantity: 'distance' | 'height';
 }
 
-export function scaleOf({ focus, unitsPerPx }: Camera, units: UnitSystem): MapScale {
+export function scaleOf({ focus, unitsPerPx }: Camera, { width, height }: Size, units: UnitSystem): MapScale {
   const metresPerPx = unitsPerPx * metresPerUnitAt(focus.y);
-  const roomM = MAX_BAR_PX * metresPerPx;
+  const roomM = MAX_BAR_SHARE * Math.min(width, height) * metresPerPx;
   const quantity = roomM >= UNITS[units].distance.size ? 'distance' : 'height';
   const unitM = UNITS[units][quantity].size;
   const decadeM = unitM * 10 ** Math.floor(Math.log10(roomM / unitM));

@@ -99,7 +99,9 @@ export function useCourseMap(props: CourseMapProps, size: Size): CourseMapModel 
     satellite,
     camera: useMemo(() => adjusted(base, drawn), [base, drawn]),
     setTilted(isNowTilted) {
+      if (isNowTilted === isTilted) return;
       gestures.reset();
+      satellite.loadAgain();
       if (props.follow) mapView.setState({ followsIn3d: isNowTilted });
       else setOverviewIn3d(isNowTilted);
     },

@@ -47,5 +47,6 @@ export function useGlide(content: MapContent, isWanted: boolean): MapContent {
   }, [isOn, lat, lon, headingDeg, elevationM, progressM]);
 
   const isCurrent = isOn && shown && content.marker && metresBetween(shown.marker, content.marker) < JUMP_M;
-  return isCurrent ? { ...content, ...shown } : content;
+  if (!isCurrent) return content;
+  return { ...content, marker: shown.marker, progressM: content.progressM === null ? null : shown.progressM };
 }

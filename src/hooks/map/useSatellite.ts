@@ -13,6 +13,8 @@ export interface Satellite {
   View: MapsPorts['SatelliteView'];
   onLoaded(): void;
   onFailed(): void;
+  /** 2D and 3D imagery load, and can fail, apart. */
+  loadAgain(): void;
   toggle(): void;
 }
 
@@ -22,26 +24,31 @@ export function useSatellite(hasPlace: boolean): Satellite {
   const { SatelliteView, clock, network } = ports;
   const isWanted = useStore(mapView, ({ showsSatellite }) => showsSatellite);
   const [attempt, setAttempt] = useState<'loading' | 'shown' | 'failed'>('loading');
-  const status = !SatelliteView || !hasPlace ? 'absent' : isWanted ? attempt : 'off';
+  // Offline, nothing is tried: in a browser, a script that has failed to load stays failed until a reload.
+  const [isOnline, setOnline] = useState<boolean | null>(null);
+  const outcome = isOnline ? attempt : 'failed';
+  const status = isOnline === null || !hasPlace ? 'absent' : isWanted ? outcome : 'off';
 
   useEffect(() => {
     if (status === 'loading') return clock.after(TILE_TIMEOUT_MS, () => setAttempt('failed'));
     if (status === 'failed') return clock.after(RETRY_MS, () => setAttempt('loading'));
   }, [clock, status]);
 
-  useEffect(
-    () =>
-      network.onChange((isOnline) =>
-        setAttempt((current) => (!isOnline ? 'failed' : current === 'failed' ? 'loading' : current)),
-      ),
-    [network],
-  );
+  useEffect(() => {
+    if (!SatelliteView) return;
+    network.isOnline().then(setOnline, () => setOnline(true));
+    return network.onChange((isNowOnline) => {
+      setOnline(isNowOnline);
+      setAttempt((current) => (isNowOnline && current === 'shown' ? current : 'loading'));
+    });
+  }, [SatelliteView, network]);
 
   return {
     status,
     View: status === 'loading' || status === 'shown' ? SatelliteView : undefined,
     onLoaded: useCallback(() => setAttempt((current) => (current === 'loading' ? 'shown' : current)), []),
     onFailed: useCallback(() => setAttempt('failed'), []),
+    loadAgain: () => setAttempt('loading'),
     toggle() {
       setAttempt('loading');
       mapView.setState({ showsSatellite: !isWanted });
