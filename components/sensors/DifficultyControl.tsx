@@ -13,8 +13,12 @@ export function DifficultyControl(): ReactNode {
   const [{ difficultyPct }, change] = useSensorSettings();
   const title = t('bluetooth.feel.difficulty');
   const grade = format.percent(difficultyPct / 10, difficultyPct % 10 === 0 ? 0 : 1).text;
+  const hint =
+    difficultyPct === 100
+      ? t('bluetooth.feel.fullDifficultyHint')
+      : t('bluetooth.feel.difficultyHint', { grade });
   return (
-    <Setting title={title} hint={t('bluetooth.feel.difficultyHint', { grade })}>
+    <Setting title={title} hint={hint}>
       <SegmentedControl
         label={title}
         choices={DIFFICULTIES_PCT.map((value) => ({ value, title: format.percent(value).text }))}

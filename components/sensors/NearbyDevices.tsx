@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import type { Place } from '../../src/domain/bluetooth/vocabulary';
-import { useChooser, useScan } from '../../src/hooks/sensors/usePairing';
+import { useAccessActions, useChooser, useScan } from '../../src/hooks/sensors/usePairing';
 import { useTrainerStatus } from '../../src/hooks/sensors/useSensors';
 import { usePalette } from '../../src/hooks/usePalette';
 import { explain } from '../../src/i18n/explain';
@@ -13,11 +13,15 @@ function ScanResults({ place }: { place: Place }): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
   const { nearby, error, retry, pair } = useScan(place);
+  const { openSettings } = useAccessActions();
   const trainerName = useTrainerStatus().name;
   if (error)
     return (
       <Banner kind="warning" title={t('bluetooth.pairing.scanFailed')} detail={explain(error)}>
         <Button variant="neutral" title={t('common.retry')} onPress={retry} />
+        {openSettings && (
+          <Button variant="neutral" title={t('common.openSettings')} onPress={openSettings.run} />
+        )}
       </Banner>
     );
   return (

@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FIGURES_BY_ROLE } from '../../src/domain/bluetooth/sources';
-import { useChooser } from '../../src/hooks/sensors/usePairing';
 import { useLiveSensors, useTrainerStatus } from '../../src/hooks/sensors/useSensors';
 import { useFormat } from '../../src/hooks/usePreferences';
 import type { DeviceView } from '../../src/store/sensorStore';
-import { Button, IconButton, IconTile, Row, Stack, Text } from '../ui';
+import { IconButton, IconTile, Row, Stack, Text } from '../ui';
 import { FIGURE_LOOKS, ROLE_LOOKS } from './looks';
 
 const LOW_BATTERY_PCT = 15;
@@ -14,7 +13,6 @@ const LINK_TONES = { idle: 'muted', connecting: 'primary', connected: 'success',
 export function PairedDeviceRow({ device, onForget }: { device: DeviceView; onForget(): void }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const chooser = useChooser();
   const { protocol } = useTrainerStatus();
   const link = useLiveSensors(({ access }) => (access === 'ready' ? device.link : 'idle'));
   const { role, batteryPct, readings } = device;
@@ -62,14 +60,6 @@ export function PairedDeviceRow({ device, onForget }: { device: DeviceView; onFo
           )}
         </Stack>
       </Row>
-      {device.needsChoosing && chooser && (
-        <Button
-          variant="outline"
-          title={t('bluetooth.pairing.reconnect')}
-          label={t('bluetooth.pairing.reconnectNamed', { name })}
-          onPress={chooser.run}
-        />
-      )}
       <IconButton
         icon="trash-outline"
         tone="muted"

@@ -15,8 +15,12 @@ export interface Link {
   characteristics: readonly string[];
   read(characteristic: string): Promise<Uint8Array>;
   write(characteristic: string, bytes: Uint8Array): Promise<void>;
-  /** Notifications or indications, until the connection ends. */
-  subscribe(characteristic: string, listener: (bytes: Uint8Array) => void): Promise<void>;
+  /** Notifications or indications, until the connection ends. A phone learns of a failure only later. */
+  subscribe(
+    characteristic: string,
+    listener: (bytes: Uint8Array) => void,
+    onFailure: (error: unknown) => void,
+  ): Promise<void>;
 }
 
 /** A phone lists what is in range. */

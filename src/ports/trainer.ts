@@ -1,4 +1,4 @@
-import type { SensorReadings, TrainerStatus, TrainerTarget } from '../domain/bluetooth/vocabulary';
+import type { Place, SensorReadings, TrainerStatus, TrainerTarget } from '../domain/bluetooth/vocabulary';
 import type { Unsubscribe } from '../utils/emitter';
 
 export type { SensorReadings, TrainerStatus, TrainerTarget };
@@ -20,6 +20,6 @@ export interface Sensors {
   current(): SensorReadings;
   /** Called for every packet of ride data, which also arrives while a locked phone's timers stand still. */
   onReading(listener: (readings: SensorReadings) => void): Unsubscribe;
-  /** Keeps paired devices connected until the result is called. Outdoors, the trainer is left alone. */
-  engage(place: 'indoor' | 'outdoor'): Unsubscribe;
+  /** For a ride: keeps paired devices connected until the result is called. Outdoors, the trainer is left alone. */
+  engage(place: Place): Unsubscribe;
 }

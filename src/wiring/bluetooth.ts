@@ -59,7 +59,7 @@ export async function wireBluetooth(app: Core & RiderParts): Promise<BluetoothPa
   return {
     trainer,
     sensors,
-    sensorPairing: createPairingService({ fleet, access, settings }),
+    sensorPairing: createPairingService({ fleet, access, settings, host: device }),
     sensorSettings: settings,
     liveSensors: createSensorStore({ access, fleet, sensors, trainer, timers }),
     trafficLog: log,

@@ -1,6 +1,7 @@
-import type { CorePorts } from '../../ports/core';
 import type { BluetoothPorts } from '../../ports/bluetooth';
+import type { CorePorts } from '../../ports/core';
+import { createRadio } from './radio';
 
-export function createBluetoothAdapters(_core: CorePorts): BluetoothPorts {
-  return {};
+export function createBluetoothAdapters({ settings }: CorePorts): BluetoothPorts {
+  return { radio: createRadio(settings) };
 }

@@ -59,6 +59,10 @@ export const bluetooth = {
       'Missing one? Turn the pedals or put the strap on to wake it, and close other apps that use it.',
     scanFailed: 'The search stopped',
     locationOff: 'Switch on Location. Android needs it to search for Bluetooth devices.',
+    locationDenied:
+      'Allow precise location for Cobblewatt. Android needs it to search for Bluetooth devices.',
+    browserRefused:
+      'The browser could not search. Check that Bluetooth is on and that the browser may use it. ({{detail}})',
     emptyTitle: 'Nothing paired yet',
     emptyBody: 'Pair a smart trainer, a heart rate monitor, a power meter, or a speed or cadence sensor.',
   },
@@ -72,8 +76,7 @@ export const bluetooth = {
     off: { title: 'Bluetooth is off', detail: 'Switch it on, and your devices connect by themselves.' },
     denied: {
       title: 'Bluetooth is not allowed',
-      detail:
-        'Allow it for Cobblewatt in your settings. Android calls it Nearby devices, and also needs precise location to search.',
+      detail: 'Allow it for Cobblewatt in your settings. Android calls it Nearby devices.',
     },
     unsupported: {
       title: 'No Bluetooth here',
@@ -83,7 +86,10 @@ export const bluetooth = {
   problems: {
     retry: 'Retry control',
     radioOff: 'Bluetooth is off. Switch it on, and the trainer connects by itself.',
-    lost: { title: 'Trainer lost', detail: 'Trying again every 3 seconds. Check that it has power.' },
+    lost: {
+      title: 'Trainer lost',
+      detail: 'Trying again every 3 seconds. Check its power, and turn the pedals.',
+    },
     noControl: {
       title: 'This trainer cannot be controlled',
       detail: 'Its readings are recorded. Set the effort with your gears or its own dial.',
@@ -124,6 +130,8 @@ export const bluetooth = {
     title: 'Trainer feel',
     difficulty: 'Gradient difficulty',
     difficultyHint: 'A 10% climb feels like {{grade}}. Your speed on the route stays the same.',
+    fullDifficultyHint:
+      'Hills feel as steep as they are. Lower it if you run out of gears: your speed stays the same.',
     roadFeel: 'Road feel',
     roadFeelHint: 'How hard a Tacx NEO shakes on gravel, dirt and cobbles.',
     levels: { off: 'Off', light: 'Light', medium: 'Medium', strong: 'Strong' },

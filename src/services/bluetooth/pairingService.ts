@@ -3,11 +3,12 @@ import { roleOf, withDevice } from '../../domain/bluetooth/roles';
 import type { SensorSettings } from '../../domain/bluetooth/settings';
 import { SERVICES } from '../../domain/bluetooth/uuids';
 import type { Advertisement } from '../../ports/bluetooth';
+import type { Device } from '../../ports/system';
 import type { Fleet } from './fleet';
 import type { AccessWatch } from './radioAccess';
 
 export interface PairingService {
-  /** Like `sensors.engage`, for a screen instead of a ride. */
+  /** Like `sensors.engage`, for a screen: in the background it frees the devices for other apps. */
   hold: Fleet['hold'];
   checkAccess(): Promise<void>;
   requestAccess(): Promise<void>;
@@ -18,10 +19,11 @@ export interface PairingService {
 interface Dependencies {
   fleet: Fleet;
   access: AccessWatch;
+  host: Device;
   settings: StoreApi<SensorSettings>;
 }
 
-export function createPairingService({ fleet, access, settings }: Dependencies): PairingService {
+export function createPairingService({ fleet, access, settings, host }: Dependencies): PairingService {
   /** Takes a device out, and hands the figures that it was chosen for to its heir, if any. */
   function without(id: string | undefined, heirId?: string): Pick<SensorSettings, 'devices' | 'sources'> {
     const { devices, sources } = settings.getState();
@@ -34,10 +36,21 @@ export function createPairingService({ fleet, access, settings }: Dependencies):
   }
 
   return {
-    hold: fleet.hold,
     checkAccess: access.check,
     requestAccess: access.request,
     forget: (id) => settings.setState(without(id)),
+
+    hold(place) {
+      let release = fleet.hold(place);
+      const stopWatching = host.onForegroundChange((isForeground) => {
+        release();
+        if (isForeground) release = fleet.hold(place);
+      });
+      return () => {
+        stopWatching();
+        release();
+      };
+    },
 
     pair({ id, name, services }) {
       // A browser may give the same device a new id each time that it is chosen.

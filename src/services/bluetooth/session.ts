@@ -15,7 +15,7 @@ export interface Session {
   has(uuid: string): boolean;
   /** Null when the device lacks it or the read fails. */
   read(uuid: string): Promise<Uint8Array | null>;
-  /** These two say whether they worked. */
+  /** These two say whether they worked. Subscribing again does nothing, unless the first one failed. */
   write(uuid: string, bytes: Uint8Array): Promise<boolean>;
   subscribe(uuid: string, listener: (bytes: Uint8Array) => void, isLogged?: () => boolean): Promise<boolean>;
   /** Null when the time runs out or the session ends first. */
@@ -33,6 +33,9 @@ export function openSession(link: Link, timers: Timers, note: (words: string) =>
   const has = (uuid: string): boolean => link.characteristics.includes(uuid);
   const noteBytes = (way: '<' | '>', uuid: string, bytes: Uint8Array): void =>
     note(`${way} ${shortUuid(uuid)} ${spacedHex(bytes)}`);
+  const noteFailure = (uuid: string, error: unknown): void =>
+    note(`${shortUuid(uuid)} failed: ${String(error)}`);
+  const subscribed = new Set<string>();
   let isOpen = true;
   let lastWriteAtMs = -Infinity;
 
@@ -40,7 +43,7 @@ export function openSession(link: Link, timers: Timers, note: (words: string) =>
     inTurn(async () =>
       isOpen && has(uuid) ? withinLimit(timers, OPERATION_LIMIT_MS, start(), endings.subscribe) : null,
     ).catch((error: unknown) => {
-      note(`${shortUuid(uuid)} failed: ${String(error)}`);
+      noteFailure(uuid, error);
       return null;
     });
 
@@ -68,14 +71,20 @@ export function openSession(link: Link, timers: Timers, note: (words: string) =>
     },
 
     async subscribe(uuid, listener, isLogged = () => true) {
-      const result = await operate(uuid, () =>
-        link.subscribe(uuid, (bytes) => {
-          if (!isOpen) return;
-          if (isLogged()) noteBytes('<', uuid, bytes);
-          listener(bytes);
-        }),
-      );
-      return result !== null;
+      function onBytes(bytes: Uint8Array): void {
+        if (!isOpen) return;
+        if (isLogged()) noteBytes('<', uuid, bytes);
+        listener(bytes);
+      }
+      function onFailure(error: unknown): void {
+        subscribed.delete(uuid);
+        if (isOpen) noteFailure(uuid, error);
+      }
+      if (subscribed.has(uuid)) return true;
+      subscribed.add(uuid);
+      if ((await operate(uuid, () => link.subscribe(uuid, onBytes, onFailure))) === null)
+        subscribed.delete(uuid);
+      return subscribed.has(uuid);
     },
 
     wait: async (limitMs, event = new Promise(() => undefined)) =>

@@ -34,9 +34,8 @@ export function proceduresOn<Reply extends { requestOpcode?: number }>(
   decode: (bytes: Uint8Array) => Reply,
 ): Procedure<Reply> {
   let onReply: ((reply: Reply) => void) | undefined;
-  let isSubscribed = false;
   return async (command, limitMs = REPLY_LIMIT_MS) => {
-    isSubscribed ||= await session.subscribe(uuid, (bytes) => onReply?.(decode(bytes)));
+    await session.subscribe(uuid, (bytes) => onReply?.(decode(bytes)));
     // A write fails while the trainer is busy, or before its indications are really on.
     for (let tries = 0; tries < WRITE_TRIES; tries++) {
       const replied = new Promise<Reply>((resolve) => {
