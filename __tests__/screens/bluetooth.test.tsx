@@ -1,0 +1,17 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { renderApp } from '../../dev/testing/renderApp';
+import { startTestDevice } from '../../dev/testing/testDevice';
+
+const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+
+test('a rider who skipped the permission pairs a trainer from the settings and sees its power', async () => {
+  const device = await startTestDevice();
+  device.controls.bluetooth.rider.setState({ powerW: 215 });
+  renderApp(device);
+  fireEvent.press(await screen.findByLabelText('Profile'));
+  await press(/Trainer and sensors/);
+  await press('Pair devices');
+  await press('Pair Smart Trainer Sim');
+  await press('Done');
+  expect(await screen.findByLabelText(/^Smart Trainer Sim, Connected, FTMS, 215\sW/)).toBeOnTheScreen();
+});
