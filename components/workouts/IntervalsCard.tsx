@@ -1,11 +1,14 @@
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { tracesOf } from '../../src/domain/history/traces';
 import type { Ride } from '../../src/domain/records/ride';
 import type { WorkoutPlan } from '../../src/domain/records/workout';
-import type { Samples } from '../../src/domain/samples';
+import { sliceSamples, type Samples } from '../../src/domain/samples';
+import { plannedDurationS } from '../../src/domain/workouts';
 import {
   completionOf,
   stepResults,
+  stepsOnTimer,
   type StepResult,
   type StepVerdict,
 } from '../../src/domain/workouts/completion';
@@ -47,6 +50,15 @@ function Intervals({ ride, samples, plan }: IntervalsCardProps & { plan: Workout
     }),
     [plan, samples, ride, ftpW],
   );
+  const { drawn, power } = useMemo(() => {
+    const onTimer = { ...plan, steps: stepsOnTimer(plan) };
+    return {
+      drawn: onTimer,
+      power: tracesOf(sliceSamples(samples, 0, plannedDurationS(onTimer))).find(
+        ({ channel }) => channel === 'powerW',
+      ),
+    };
+  }, [plan, samples]);
   // Nobody finishes a ramp, so the steps that were not reached are no shortfall.
   const work = results.filter(({ step, riddenS }) => step.type === 'work' && (riddenS > 0 || !isRampTest));
   const rideGuidance = results.find(({ riddenS }) => riddenS > 0)?.judgedBy ?? plan.guidance ?? 'power';
@@ -97,7 +109,12 @@ function Intervals({ ride, samples, plan }: IntervalsCardProps & { plan: Workout
         )
       }
     >
-      <WorkoutProfile plan={plan} ftpW={ftpW} height={56} />
+      <WorkoutProfile plan={drawn} ftpW={ftpW} height={88} ridden={power} />
+      {power && (
+        <Text variant="caption" tone="muted">
+          {t('workouts.intervals.trace')}
+        </Text>
+      )}
       <Row>
         <Stack grow>
           <Text variant="label" tone="muted">

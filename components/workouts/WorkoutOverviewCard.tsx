@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { plannedDurationS, plannedNp, plannedTss } from '../../src/domain/workouts';
 import type { RiderPlan } from '../../src/domain/workouts/targets';
 import { useFormat } from '../../src/hooks/usePreferences';
-import { Card, StatGrid, StatTile, Text } from '../ui';
+import { Card, Row, StatTile, Text } from '../ui';
 import { PURPOSE_LOOKS } from './purposeLooks';
 import { WorkoutProfile } from './WorkoutProfile';
 
@@ -27,7 +28,7 @@ export function WorkoutOverviewCard({
       }
     >
       <WorkoutProfile plan={plan} ftpW={ftpW} height={140} detailed />
-      <StatGrid>
+      <Row gap="xl" wrap style={styles.figures}>
         <StatTile
           size="title"
           label={t('figures.duration')}
@@ -37,9 +38,11 @@ export function WorkoutOverviewCard({
         {guidance === 'power' && (
           <StatTile size="title" term="if" value={format.number(plannedNp(plan, ftpW) / ftpW, 2)} />
         )}
-      </StatGrid>
+      </Row>
       {purpose !== 'custom' && <Text tone="muted">{t(`workouts.aims.${purpose}`)}</Text>}
       {children}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ figures: { alignItems: 'flex-start', rowGap: 0 } });

@@ -1,6 +1,7 @@
 import { memo, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Path, Rect } from 'react-native-svg';
+import { G, Path, Rect } from 'react-native-svg';
+import { roundTimeStep, type Trace } from '../../src/domain/history/traces';
 import type { WorkoutPlan, WorkoutStep } from '../../src/domain/records/workout';
 import { plannedDurationS } from '../../src/domain/workouts/planLoad';
 import { likelyWattsAt, stepZone } from '../../src/domain/workouts/targets';
@@ -8,6 +9,7 @@ import { usePalette } from '../../src/hooks/usePalette';
 import { useFormat } from '../../src/hooks/usePreferences';
 import { ZONE_COLORS } from '../../src/theme';
 import { Chart, type Plot } from '../charts/Chart';
+import { LineSeries } from '../charts/Series';
 
 interface WorkoutProfileProps {
   plan: Pick<WorkoutPlan, 'name' | 'steps'>;
@@ -17,11 +19,12 @@ interface WorkoutProfileProps {
   detailed?: boolean;
   /** Seconds into the workout. What lies behind the cursor is dimmed. */
   cursorS?: number;
+  /** The power that was ridden, drawn over the plan. */
+  ridden?: Trace | null;
 }
 
 const GAP = 1;
 const NARROWEST_BAR = 1.5;
-const TICK_SPACINGS_S = [60, 300, 600, 900, 1800, 3600, 7200, 21600];
 const MOST_TICKS = 5;
 
 /** One path for each zone, however many steps there are. */
@@ -48,7 +51,7 @@ const Bars = memo(function Bars({
 });
 
 function timeTicks(totalS: number): number[] {
-  const spacingS = TICK_SPACINGS_S.find((each) => totalS / each < MOST_TICKS) ?? totalS;
+  const spacingS = roundTimeStep(totalS, MOST_TICKS);
   return Array.from({ length: Math.floor(totalS / spacingS) + 1 }, (_, index) => index * spacingS);
 }
 
@@ -58,6 +61,7 @@ export function WorkoutProfile({
   height = 72,
   detailed,
   cursorS,
+  ridden,
 }: WorkoutProfileProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
@@ -81,7 +85,7 @@ export function WorkoutProfile({
       x={{ from: 0, to: totalS, ...(detailed && { ticks: timeTicks(totalS), label: format.duration }) }}
       y={{
         from: 0,
-        to: topW,
+        to: Math.max(topW, ridden?.highest ?? 0),
         ...(detailed && { ticks: [ftpW], label: () => t('glossary.terms.ftp.short') }),
       }}
     >
@@ -89,7 +93,10 @@ export function WorkoutProfile({
         const cursor = cursorS === undefined ? null : plot.x(Math.min(cursorS, totalS));
         return (
           <>
-            <Bars steps={steps} ftpW={ftpW} plot={plot} />
+            <G opacity={ridden ? 0.55 : 1}>
+              <Bars steps={steps} ftpW={ftpW} plot={plot} />
+            </G>
+            {ridden && <LineSeries plot={plot} points={ridden.points} color={palette.text} width={1.5} />}
             {cursor !== null && (
               <>
                 <Rect width={cursor} height={plot.bottom} fill={palette.card} opacity={0.6} />

@@ -105,3 +105,13 @@ export function completionOf(plan: WorkoutPlan, samples: Samples, basis: Basis):
 export function withCompletion(plan: WorkoutPlan | null, samples: Samples, basis: Basis): WorkoutPlan | null {
   return plan && { ...plan, completion: completionOf(plan, samples, basis) };
 }
+
+/** A ride's steps on its timer: as long as they were ridden, and as written from where the rider stopped. */
+export function stepsOnTimer({ steps }: WorkoutPlan): WorkoutStep[] {
+  const stoppedIn = steps.findLastIndex(({ riddenS }) => riddenS !== 0);
+  return steps.flatMap((step, index) => {
+    const { durationS: writtenS, riddenS = writtenS } = step;
+    const durationS = index < stoppedIn ? riddenS : Math.max(riddenS, writtenS);
+    return durationS > 0 ? [{ ...step, durationS }] : [];
+  });
+}

@@ -1,7 +1,7 @@
 import { useStore } from 'zustand';
-import { useShallow } from 'zustand/react/shallow';
 import { heartRateRange, powerRangeAt, type Range } from '../../domain/workouts/targets';
 import type { LiveWorkout, WorkoutSession } from '../../services/workouts/workoutSession';
+import { useLiveRide } from '../recording/useLiveRide';
 import { useApp } from '../useApp';
 import type { TargetBasis } from './describeTarget';
 import { useWorkoutRider } from './useWorkouts';
@@ -24,16 +24,13 @@ function rangeNow({ current }: LiveWorkout, { guidance, ftpW, maxHr }: TargetBas
 
 /** Null while the ride has no workout. */
 export function useTargetStrip(): TargetStripModel | null {
-  const { liveWorkout, liveRide, workoutSession: session } = useApp();
+  const { liveWorkout, workoutSession: session } = useApp();
   const { workout } = useStore(liveWorkout);
-  const [powerW, heartRate] = useStore(
-    liveRide,
-    useShallow(({ ride }) => [ride?.powerW, ride?.heartRate]),
-  );
+  const heartRate = useLiveRide((ride) => ride?.heartRate ?? null);
   const rider = useWorkoutRider().data;
   if (!workout || !rider) return null;
   const { guidance, plan } = workout;
   const basis = { guidance, ftpW: plan.ftpW ?? rider.ftpW, maxHr: rider.maxHr };
-  const actual = (guidance === 'power' ? powerW : heartRate) ?? null;
+  const actual = guidance === 'power' ? workout.smoothPowerW : heartRate;
   return { workout, session, basis, actual, range: rangeNow(workout, basis) };
 }

@@ -149,6 +149,7 @@ export const workouts = {
   },
   intervals: {
     title: 'Intervals',
+    trace: 'The line is your power.',
     planned: 'Planned',
     done: 'Done',
     completed: '{{percent}} done',
@@ -186,6 +187,7 @@ export const workoutFiles = {
   tooLarge: 'This file is larger than {{limit}} MB, the limit for a workout.',
   tooLong: 'This workout lasts longer than the limit of {{limit}} hours.',
   tooManySteps: 'This workout has more than the limit of {{limit}} steps.',
+  tooManyCues: 'This workout has more than the limit of {{limit}} text messages.',
   tooHard: {
     watts: 'A step asks for {{asked}} W, and the limit is {{limit}} W.',
     percentOfFtp:

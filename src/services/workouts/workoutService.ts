@@ -14,7 +14,7 @@ import { fitFileOf, planFromFile } from './workoutFiles';
 export const WORKOUT_TABLES = ['workouts', ...FITNESS_TABLES] as const;
 
 // Enough for every screen that can be stacked behind the current one.
-const STAGED_KEPT = 4;
+const STAGED_KEPT = 12;
 
 export interface StagedPlans {
   plans: { id: string; plan: WorkoutPlan }[];

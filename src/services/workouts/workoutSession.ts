@@ -87,7 +87,8 @@ export function createWorkoutSession({ recording, feedback, publish }: Dependenc
     if (playing?.rideId !== id) {
       const steersTrainer = kind === 'indoor' && !isPowerFree;
       const player = startPlayer(workout, keptAdjustments(), timerS);
-      playing = { rideId: id, player, steersTrainer, guidance: steersTrainer ? 'power' : 'effort' };
+      const expectsPower = steersTrainer && (workout.guidance ?? 'power') === 'power';
+      playing = { rideId: id, player, steersTrainer, guidance: expectsPower ? 'power' : 'effort' };
     }
     const tick = { timerS, isRiding: ride.status === 'riding', powerW: ride.powerW, cadence: ride.cadence };
     const { player, cue } = advance(playing.player, tick);

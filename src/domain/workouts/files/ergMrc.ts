@@ -1,6 +1,6 @@
 import { Refusal } from '../../../utils/refusal';
 import { decimalIn } from '../../formats/text';
-import { checkStepCount, type FileStep, type FileWorkout } from './fileWorkout';
+import { checkCueCount, checkStepCount, type FileStep, type FileWorkout } from './fileWorkout';
 
 interface Line {
   number: number;
@@ -56,6 +56,7 @@ function stepsOf(data: Line[]): FileStep[] {
 
 /** Each line is the second, the words and, optionally, how long they show. */
 function cuesOf(lines: Line[]): FileWorkout['cues'] {
+  checkCueCount(lines.length);
   return lines.map(({ text }) => {
     const [second, ...words] = text.split(/\s+/);
     if (words.length > 1 && decimalIn(words.at(-1)) >= 0) words.pop();

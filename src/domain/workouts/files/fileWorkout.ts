@@ -7,6 +7,7 @@ export const WORKOUT_FILE_LIMITS = {
   hours: 24,
   steps: 2000,
   repeats: 200,
+  cues: 2000,
   watts: MAX_REAL_POWER_W,
   percentOfFtp: 600,
   nameCharacters: 120,
@@ -39,4 +40,9 @@ export function checkStepCount(count: number): void {
   if (count > WORKOUT_FILE_LIMITS.steps) {
     throw new Refusal('workoutFiles.tooManySteps', { limit: WORKOUT_FILE_LIMITS.steps });
   }
+}
+
+export function checkCueCount(count: number): void {
+  if (count > WORKOUT_FILE_LIMITS.cues)
+    throw new Refusal('workoutFiles.tooManyCues', { limit: WORKOUT_FILE_LIMITS.cues });
 }

@@ -82,6 +82,10 @@ test.each([
   ['“Surge”, which is not a known kind', zwoOf('<Surge Duration="60"/>')],
   ['Repeat must be a whole number from 1 to 200', zwoOf(intervals(1e9))],
   ['limit of 2000 steps', zwoOf(intervals(200).repeat(6))],
+  [
+    'limit of 2000 text messages',
+    ergOf('MINUTES WATTS', '0 9\n1 9', `[COURSE TEXT]${'\n5 Go'.repeat(2001)}`),
+  ],
   ['limit of 24 hours', zwoOf('<FreeRide Duration="86401"/>')],
   ['25000% of FTP', zwoOf('<SteadyState Duration="60" Power="250"/>')],
   ['asks for 3000 W', ergOf('MINUTES WATTS', '0 3000\n1 3000')],

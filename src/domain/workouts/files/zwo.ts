@@ -2,6 +2,7 @@ import { Refusal } from '../../../utils/refusal';
 import { decimalIn } from '../../formats/text';
 import { childOf, childrenOf, nameOf, parseXml, textOf, type XmlElement } from '../../formats/xml';
 import {
+  checkCueCount,
   checkStepCount,
   WORKOUT_FILE_LIMITS,
   type FileStep,
@@ -130,7 +131,7 @@ export function parseZwo(text: string): FileWorkout {
     for (const child of childrenOf(element).filter((each) => CUE_ELEMENTS.includes(nameOf(each)))) {
       const cue = blockOf(child, index + 1);
       const atS = startS + (decimalIn(cue.text('timeoffset')) || 0);
-      workout.cues.push({ atS, text: cue.text('message') ?? cue.text('text') ?? '' });
+      checkCueCount(workout.cues.push({ atS, text: cue.text('message') ?? cue.text('text') ?? '' }));
     }
     for (const { durationS } of steps) startS += durationS;
   });

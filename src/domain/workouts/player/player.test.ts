@@ -79,6 +79,14 @@ test('the ride’s copy of the plan records skips, extensions and intensity', ()
   ]);
 });
 
+test('power is held against the target as a three-second mean, and a silent meter shows nothing', () => {
+  const ride = play(planOf(stepAt(60, 200)));
+  for (const powerW of [900, 150, 260, 190]) ride.pedal(1, { powerW });
+  expect(ride.view().smoothPowerW).toBe(200);
+  ride.pedal(1, { powerW: null });
+  expect(ride.view().smoothPowerW).toBeNull();
+});
+
 describe('a collapsing cadence', () => {
   const steady = (extras) => play(planOf(stepAt(600, 300, extras)));
 

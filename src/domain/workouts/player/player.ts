@@ -20,6 +20,8 @@ export interface Player {
   guard: StallGuard;
   /** In a ramp test: since when the rider has been well short of the step. */
   fadingSinceS: number | null;
+  /** The last reading of each of the last few seconds. */
+  recentPower: { timerS: number; watts: number }[];
   /** When power was last seen. */
   poweredAtS: number;
   /** Cues have sounded up to here, so a timer that is corrected backwards repeats none. */
@@ -42,6 +44,8 @@ export type PlayerCommand =
 export type PlayerCue = 'countdown' | 'step';
 
 const COUNTDOWN_S = 3;
+// Power swings with each pedal stroke, so one reading says little about holding a target.
+const SMOOTHING_S = 3;
 const FADED_SHARE = 0.85;
 // Longer than the load takes to come back after a pause.
 const FADED_FOR_S = 15;
@@ -56,6 +60,7 @@ export function startPlayer(plan: WorkoutPlan, adjustments: Adjustments, timerS:
     timerS,
     guard: holding(),
     fadingSinceS: null,
+    recentPower: [],
     poweredAtS: -Infinity,
     cuedToS: timerS,
   };
@@ -121,16 +126,26 @@ function cueBetween(before: Player, { timeline, timerS }: Player): PlayerCue | n
 }
 
 export function advance(player: Player, tick: Tick): { player: Player; cue: PlayerCue | null } {
-  const { timerS } = tick;
+  const { timerS, powerW } = tick;
+  const earlier = player.recentPower.filter(
+    (past) => past.timerS < timerS && past.timerS > timerS - SMOOTHING_S,
+  );
+  const recentPower = powerW === null ? [] : [...earlier, { timerS, watts: powerW }];
   if (!tick.isRiding) {
     return {
-      player: { ...player, timerS, guard: afterPause(player.guard, timerS), fadingSinceS: null },
+      player: {
+        ...player,
+        timerS,
+        recentPower: recentPower.slice(-1),
+        guard: afterPause(player.guard, timerS),
+        fadingSinceS: null,
+      },
       cue: null,
     };
   }
-  let next = { ...(isOnRamp(player) ? rampGrownTo(player, tick) : player), timerS };
+  let next = { ...(isOnRamp(player) ? rampGrownTo(player, tick) : player), timerS, recentPower };
   next.guard = watchCadence(player.guard, timerS, tick.cadence, currentStep(next)?.cadenceRpm);
-  if (tick.powerW) next.poweredAtS = timerS;
+  if (powerW) next.poweredAtS = timerS;
   next.cuedToS = Math.max(player.cuedToS, timerS);
   if (isOnRamp(next)) {
     next = rampJudged(next, loadShare(player.guard, timerS) === 1 && next.guard.phase === 'released', tick);

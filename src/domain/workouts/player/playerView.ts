@@ -1,3 +1,4 @@
+import { sum } from '../../../utils/numbers';
 import type { WorkoutPlan, WorkoutStep } from '../../records/workout';
 import { scaleStep, targetWattsAt } from '../targets';
 import { isOnRamp, type Player } from './player';
@@ -25,6 +26,8 @@ export interface PlayerView {
   timerS: number;
   /** Null once the workout is over. */
   current: CurrentStep | null;
+  /** The mean of the last three seconds. */
+  smoothPowerW: number | null;
   intensityPct: number;
   isOnRamp: boolean;
   /** Null where no trainer is steered. */
@@ -52,7 +55,7 @@ function currentOf({ timeline, timerS }: Player, factor: number): CurrentStep | 
 }
 
 export function viewOf(player: Player, steersTrainer: boolean): PlayerView {
-  const { plan, timeline, timerS, adjustments, guard } = player;
+  const { plan, timeline, timerS, adjustments, guard, recentPower } = player;
   const intensityPct = intensityPctOf(adjustments);
   const current = currentOf(player, intensityPct / 100);
   const heldW = steersTrainer && adjustments.isErgOn ? (current?.targetW ?? null) : null;
@@ -62,6 +65,10 @@ export function viewOf(player: Player, steersTrainer: boolean): PlayerView {
     timerS,
     current,
     intensityPct,
+    smoothPowerW:
+      recentPower.length > 0
+        ? Math.round(sum(recentPower.map(({ watts }) => watts)) / recentPower.length)
+        : null,
     isOnRamp: isOnRamp(player),
     isErgOn: steersTrainer ? adjustments.isErgOn : null,
     ergWatts: heldW === null ? null : guardedWatts(guard, timerS, heldW),

@@ -100,12 +100,12 @@ function meanIntensity({ intensities }: Adjustments, fromS: number, toS: number)
   return Math.round(1000 + 10 * excess) / 1000;
 }
 
-/** The ride's copy of its plan: the steps as written, each with how long and how hard it was set. */
+/** The ride's copy of its plan: the steps without their words, each with how long and how hard it was set. */
 export function planAsRidden(plan: WorkoutPlan, adjustments: Adjustments, timerS: number): WorkoutPlan {
   const { steps, startsS } = timelineOf(plan, adjustments);
   return {
     ...plan,
-    steps: steps.map((step, index) => {
+    steps: steps.map(({ cues: _cues, ...step }, index) => {
       const fromS = Math.min(startsS[index], timerS);
       const toS = Math.min(startsS[index + 1], timerS);
       const intensity = meanIntensity(adjustments, fromS, toS);
