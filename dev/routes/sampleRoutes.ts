@@ -48,7 +48,7 @@ function draw({ seed, start, isLoop, bearing, marks }: Sketch): PlottedPoint[] {
   const steps = Math.round(marksM[marksM.length - 1] / SPACING_M);
   const offsets = [[0, 0]];
   for (let step = 0; step < steps; step++) {
-    const heading = bearing(step / steps) + bend(step * SPACING_M);
+    const heading = bearing(step / steps) + bend(step * SPACING_M) * (isLoop ? 1 : 0.3);
     const [east, north] = offsets[step];
     offsets.push([east + SPACING_M * Math.sin(heading), north + SPACING_M * Math.cos(heading)]);
   }
@@ -96,7 +96,7 @@ export const SAMPLE_ROUTES: readonly SampleRoute[] = [
     start: { lat: 46.52, lon: 9.71 },
     isLoop: false,
     // Hairpins, once the road has left the valley.
-    bearing: (share) => 0.9 + (share > 0.35 && share < 0.85 ? 1.35 * Math.tanh(6 * Math.sin(share * 62)) : 0),
+    bearing: (share) => 0.9 + (share > 0.35 && share < 0.85 ? 1.15 * Math.tanh(6 * Math.sin(share * 44)) : 0),
     marks: [
       [0, 1120, 'paved'],
       [2.5, 1185, 'paved'],

@@ -77,6 +77,15 @@ function sportOf(
   ];
 }
 
+/** Gives each row's readings as record fields. A channel that the whole ride lacks is left out. */
+export function recordFields(samples: Samples): (row: number) => FitField[] {
+  const fields = RECORD_FIELDS.filter(({ channel }) => hasReadings(samples, channel));
+  return (row) =>
+    fields.map(({ channel, number, type, scale, offset }) =>
+      fitNumber(number, type, ((readingAt(samples, channel, row) ?? NaN) + offset) * scale),
+    );
+}
+
 interface Summary {
   startS: number;
   endS: number;
@@ -121,14 +130,11 @@ export function encodeRideFit(ride: Ride, samples: Samples): Uint8Array {
     fitNumber(numbers.moving, 'uint32', metrics.movingS * 1000),
   ];
 
-  const fields = RECORD_FIELDS.filter(({ channel }) => hasReadings(samples, channel));
+  const fieldsAt = recordFields(samples);
   for (const [from, to] of unbrokenStretches(samples)) {
     fit.write(MESSAGES.event, eventAt(samples.timeS[from], EVENTS.timer, EVENT_TYPES.start));
     for (let row = from; row < to; row++) {
-      const readings = fields.map(({ channel, number, type, scale, offset }) =>
-        fitNumber(number, type, ((readingAt(samples, channel, row) ?? NaN) + offset) * scale),
-      );
-      fit.write(MESSAGES.record, [timeAt(TIMESTAMP, samples.timeS[row]), ...readings]);
+      fit.write(MESSAGES.record, [timeAt(TIMESTAMP, samples.timeS[row]), ...fieldsAt(row)]);
     }
     fit.write(MESSAGES.event, eventAt(samples.timeS[to - 1] + 1, EVENTS.timer, EVENT_TYPES.stopAll));
   }
