@@ -23,6 +23,8 @@ interface ElevationProfileProps {
   /** A part to highlight. */
   selection?: Section | null;
   height?: number;
+  /** Leaves out both axes, where room is short. */
+  bare?: boolean;
   /** A tap or sideways drag: where the finger is, and where it came down. */
   onScrub?(atM: number, startM: number): void;
 }
@@ -79,7 +81,7 @@ const Terrain = memo(function Terrain({ plot, runs, surfaces }: TerrainProps): R
 
 /** Height along the route, coloured by grade, over a strip of its surfaces. */
 export function ElevationProfile(props: ElevationProfileProps): ReactNode {
-  const { course, positionM = null, cursorM = positionM, selection, height = 160, onScrub } = props;
+  const { course, positionM = null, cursorM = positionM, selection, height = 160, bare, onScrub } = props;
   const { fromM, toM } = props.window ?? { fromM: 0, toM: course.route.distanceM };
   const { t } = useTranslation();
   const format = useFormat();
@@ -105,11 +107,11 @@ export function ElevationProfile(props: ElevationProfileProps): ReactNode {
         gain: format.height(gainBetween(course, fromM, toM)).text,
       })}
       height={height}
-      x={{ from: along(fromM), to: along(toM), label: tickLabel }}
+      x={{ from: along(fromM), to: along(toM), label: bare ? undefined : tickLabel }}
       y={{
         from: up(lowestM - rangeM * 0.2),
         to: up(lowestM + rangeM * 1.05),
-        label: course.route.hasElevation ? (tick) => format.number(tick) : undefined,
+        label: course.route.hasElevation && !bare ? (tick) => format.number(tick) : undefined,
       }}
       onScrub={onScrub && ((x, startX) => onScrub(x / along(1), startX / along(1)))}
     >
