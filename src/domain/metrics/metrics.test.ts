@@ -81,6 +81,16 @@ describe('load without enough power', () => {
   });
 });
 
+test('a GPS gap is moving time only if the rider came out somewhere else', () => {
+  const movingS = (distanceM) =>
+    measure(
+      [10, { speedMs: 8, distanceM: 80 }],
+      [75, { distanceM: 80 }],
+      [1, { speedMs: 8, distanceM, trackBreak: true }],
+    ).movingS;
+  expect([movingS(680), movingS(85)]).toEqual([86, 11]);
+});
+
 describe('the power curve', () => {
   test('a peak never spans a pause', () => {
     const { curve } = measure([60, { powerW: 400 }], [300, 'paused'], [60, { powerW: 400 }]);

@@ -30,6 +30,23 @@ function topSpeed({ speedMs, length }: Samples): number {
   return top;
 }
 
+/** Rows in a GPS gap have no speed, but were ridden if the distance across the gap says so. */
+function riddenGapRows({ trackBreak, speedMs, distanceM }: Samples): number[] {
+  const rows: number[] = [];
+  const { scale, missing } = CHANNELS.distanceM;
+  for (
+    let previous = 0, end = trackBreak.indexOf(1);
+    end >= 0;
+    previous = end, end = trackBreak.indexOf(1, end + 1)
+  ) {
+    let start = end;
+    while (start > previous && speedMs[start - 1] === CHANNELS.speedMs.missing) start--;
+    if (distanceM[end] === missing || distanceM[end] - distanceM[start] < (end - start) * scale) continue;
+    for (let row = start; row < end; row++) rows.push(row);
+  }
+  return rows;
+}
+
 /** Reads a ride in one loop, because phones run without a JIT and every pass costs. */
 export function tallySamples(samples: Samples): Tally {
   const { length, timeS, powerW, speedMs, heartRate: bpm, cadence: rpm } = samples;
@@ -74,6 +91,11 @@ export function tallySamples(samples: Samples): Tally {
     work[workedS] = joules;
     heartRate[bpm[index]]++;
     cadence[turns]++;
+  }
+
+  for (const row of top > 0 ? riddenGapRows(samples) : []) {
+    if (powerW[row] <= MAX_REAL_POWER_W) movingWithPowerS++;
+    else movingWithoutPowerS++;
   }
 
   // 0 bpm is a strap without contact, and head units leave coasting out of mean cadence.
