@@ -8,4 +8,10 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
+// Seeing Node's Buffer, which phones lack, this library would trust Expo's UTF-8-only TextDecoder.
+const { Buffer: nodeBuffer } = globalThis;
+globalThis.Buffer = undefined;
+require('@exodus/bytes/encoding-lite.js');
+globalThis.Buffer = nodeBuffer;
+
 configure({ asyncUtilTimeout: 20_000 });
