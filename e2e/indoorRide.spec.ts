@@ -5,6 +5,7 @@ import {
   liveFigure,
   notice,
   openSetup,
+  reloadOnceWritten,
   rideTimer,
   saveRide,
   startIndoorRide,
@@ -190,15 +191,10 @@ test('acceptance 12: a ride outlives its route, without the link', async ({ page
 });
 
 test('a ride survives a reload while riding, while paused and on its summary', async ({ page }) => {
-  const written = () => page.evaluate(() => cobblewatt.app.db.read(async () => undefined));
-  const reload = async () => {
-    await written();
-    await page.reload();
-  };
   await startIndoorRide(page);
   await passTime(page, 60);
   await button(page, 'Lap').click();
-  await reload();
+  await reloadOnceWritten(page);
   await expect(notice(page, 'Ride recovered')).toBeVisible();
   await expect(rideTimer(page)).toHaveText('1:00');
   await button(page, 'Resume').click();
@@ -208,17 +204,17 @@ test('a ride survives a reload while riding, while paused and on its summary', a
   await button(page, 'Pause').click();
   await button(page, 'Minimise').click();
   await expect(page).toHaveURL(/\/today$/);
-  await reload();
+  await reloadOnceWritten(page);
   const offer = page.getByRole('dialog', { name: 'Ride recovered' });
   await expect(stat(offer, 'Time 1:30')).toBeVisible();
   await expect(button(offer, 'Resume')).toBeVisible();
   await button(offer, 'Finish and save').click();
 
   await page.getByRole('textbox', { name: 'Name' }).fill('Kept through it all');
-  await reload();
+  await reloadOnceWritten(page);
   await expect(page.getByRole('textbox', { name: 'Name' })).toHaveValue('Kept through it all');
   await expect(stat(page, 'Duration 1:30')).toBeVisible();
-  await expect(page.getByText('Lap 1')).toBeVisible();
+  await expect(page.getByText('Lap 1', { exact: true })).toBeVisible();
   await saveRide(page);
   await expect(savedRide(page, 'Kept through it all')).toHaveCount(1);
 

@@ -15,6 +15,7 @@ test('an outdoor ride goes from setup through a lap to History', async () => {
   await act(() => device.clock.advance(10_000));
   expect(screen.getByLabelText('Speed 25.2 km/h')).toBeOnTheScreen();
   await press('Lap');
+  expect(screen.getByText(/^Liaison 1 · 0:10/)).toBeOnTheScreen();
   await press('End');
   await press('End ride');
   expect(await screen.findByLabelText('Duration 0:10')).toBeOnTheScreen();

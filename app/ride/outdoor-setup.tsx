@@ -8,12 +8,20 @@ import { BikePicker, RideTypePicker } from '../../components/rider/RidePickers';
 import { Button, Card, Columns, EmptyState, Screen } from '../../components/ui';
 import { useLocationAccess, useOutdoorSetup } from '../../src/hooks/ride/useOutdoorSetup';
 import { useSetupScreen } from '../../src/hooks/ride/useRideScreen';
+import { useLayout } from '../../src/hooks/useLayout';
 import type { ScreenProps } from '../../src/types/navigation';
 
 function OutdoorSetupForm(): ReactNode {
   const { t } = useTranslation();
   const { plan, gear, changeGear, receiver, start } = useOutdoorSetup();
   const { locationProblem } = receiver;
+  const { isWide } = useLayout();
+  const recordingCard = (
+    <Card icon="radio-button-on" tone="heart" title={t('rideSetup.recording')}>
+      <AutoPauseSwitch />
+      <SensorChips kind="outdoor" />
+    </Card>
+  );
   return (
     <Screen
       width="columns"
@@ -40,16 +48,14 @@ function OutdoorSetupForm(): ReactNode {
               <RideTypePicker value={gear.type} onChange={(type) => changeGear({ type })} />
               <BikePicker value={gear.bikeId} onChange={(bikeId) => changeGear({ bikeId })} />
             </Card>
-            <RouteChoiceCard kind="outdoor" plan={plan} />
+            {isWide && recordingCard}
           </>
         }
         second={
           <>
+            <RouteChoiceCard kind="outdoor" plan={plan} />
             <WorkoutChoiceCard plan={plan} />
-            <Card icon="radio-button-on" tone="heart" title={t('rideSetup.recording')}>
-              <AutoPauseSwitch />
-              <SensorChips kind="outdoor" />
-            </Card>
+            {!isWide && recordingCard}
           </>
         }
       />

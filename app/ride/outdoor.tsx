@@ -14,7 +14,7 @@ export default function OutdoorRideScreen(): ReactNode {
     <RideLayout
       kind="outdoor"
       figures={
-        <FigureBoard lead="speed" major={['power', 'heartRate']} minor={['distance', 'elevation', 'gain']} />
+        <FigureBoard lead="speed" major={['distance', 'elevation']} minor={['power', 'heartRate', 'gain']} />
       }
     >
       <Loaded from={stored}>

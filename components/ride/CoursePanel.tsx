@@ -5,16 +5,16 @@ import { gainBetween, type Course } from '../../src/domain/route/course';
 import type { Section } from '../../src/domain/route/profile';
 import { useLiveRide } from '../../src/hooks/recording/useLiveRide';
 import { useCourseProgress, useRoutePositionM } from '../../src/hooks/ride/useLiveCourse';
-import { useRideScale } from '../../src/hooks/ride/useRideScale';
-import { useLayout } from '../../src/hooks/useLayout';
+import { useRideRoom, useRideScale } from '../../src/hooks/ride/useRideScale';
 import { themedStyles } from '../../src/hooks/usePalette';
 import { useFormat } from '../../src/hooks/usePreferences';
-import { RADIUS, SPACE, SURFACE_COLORS } from '../../src/theme';
+import { MIN_TARGET, RADIUS, SPACE, SURFACE_COLORS } from '../../src/theme';
 import { clamp } from '../../src/utils/numbers';
 import { ElevationProfile } from '../routes/ElevationProfile';
 import { Row, Touchable } from '../ui';
 import { RideText } from './RideText';
 
+const PROFILE_HEIGHT = 84;
 const AHEAD_M = 5000;
 // The window moves in steps, so that the terrain is drawn again every few hundred metres, not every second.
 const WINDOW_STEP_M = 500;
@@ -67,7 +67,7 @@ export function CoursePanel({ course, startsZoomed }: { course: Course; startsZo
   const styles = useStyles();
   const format = useFormat();
   const scale = useRideScale();
-  const { height } = useLayout();
+  const isTight = useRideRoom() === 'tight';
   const [isZoomed, setZoomed] = useState(startsZoomed);
   const section = useLiveRide((ride) => ({
     fromM: ride?.setup.fromM ?? 0,
@@ -79,7 +79,8 @@ export function CoursePanel({ course, startsZoomed }: { course: Course; startsZo
       course={course}
       positionM={positionM}
       window={isZoomed ? windowAhead(section, positionM) : section}
-      height={Math.round((height < 700 ? 64 : 80) * scale)}
+      bare={isTight}
+      height={isTight ? MIN_TARGET : Math.round(PROFILE_HEIGHT * scale)}
     />
   );
   return (

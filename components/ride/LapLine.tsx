@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { lapNumber } from '../../src/domain/laps';
 import { useLiveRide } from '../../src/hooks/recording/useLiveRide';
+import { describeOpenLap } from '../../src/hooks/ride/describeOpenLap';
 import { useRideControls } from '../../src/hooks/ride/useRideControls';
 import { useRideScale } from '../../src/hooks/ride/useRideScale';
 import { useFormat } from '../../src/hooks/usePreferences';
@@ -11,26 +11,16 @@ import { Chip, Icon, Row } from '../ui';
 import { RideText } from './RideText';
 
 function CurrentLap(): ReactNode {
-  const { t } = useTranslation();
   const format = useFormat();
   const scale = useRideScale();
-  const lap = useLiveRide(
-    (ride) =>
-      ride && {
-        label: ride.lap.label,
-        number: lapNumber(ride.laps, ride.lap.label),
-        time: format.stopwatch(ride.lap.label === 'stage' ? ride.lap.clockS : ride.lap.timerS),
-        distance: ride.lap.distanceM > 0 ? format.distance(ride.lap.distanceM, 2).text : '',
-      },
-  );
+  const lap = useLiveRide((ride) => ride && describeOpenLap(ride, format));
   if (!lap) return null;
-  const title = t(`laps.numbered.${lap.label}`, { number: lap.number });
-  const tone = lap.label === 'stage' ? 'plan' : 'muted';
+  const tone = lap.isStage ? 'plan' : 'muted';
   return (
-    <Row gap="sm" grow accessible role="group" aria-label={`${title} ${lap.time}`}>
+    <Row gap="sm" style={styles.lap} accessible role="group" aria-label={`${lap.title} ${lap.time}`}>
       <Icon name="flag" tone={tone} size={16 * scale} />
       <RideText variant="row" tone={tone} style={styles.whole}>
-        {title}
+        {lap.title}
       </RideText>
       <RideText variant="title" style={styles.whole}>
         {lap.time}
@@ -63,4 +53,8 @@ export function LapLine(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ line: { paddingLeft: SPACE.xs }, whole: { flexShrink: 0 } });
+const styles = StyleSheet.create({
+  line: { flexShrink: 1, paddingLeft: SPACE.xs },
+  lap: { flexGrow: 1, flexShrink: 1 },
+  whole: { flexShrink: 0 },
+});

@@ -7,7 +7,7 @@ import { themedStyles } from '../../src/hooks/usePalette';
 import { useFormat } from '../../src/hooks/usePreferences';
 import type { Formatter, Measure } from '../../src/i18n/formatter';
 import type { RideSnapshot } from '../../src/services/recording/recordingTypes';
-import { RADIUS, type Tone } from '../../src/theme';
+import { RADIUS, SPACE, type Tone } from '../../src/theme';
 import { Icon, Row, Text, type IconName } from '../ui';
 import { Measured } from './Measured';
 import { RideText } from './RideText';
@@ -89,6 +89,7 @@ interface FittedNumberProps extends Measure {
 
 function FittedNumber({ box, value, unit, sizedFor }: FittedNumberProps): ReactNode {
   const styles = useStyles();
+  const isKnown = value !== useFormat().number(null);
   const unitSize = Math.max(UNIT_SIZE * useRideScale(), Math.min(box.height, box.width) / 7);
   const roomForDigits = box.width - (unit.length + 0.6) * LETTER_EM * unitSize;
   const fontSize = Math.max(
@@ -99,6 +100,7 @@ function FittedNumber({ box, value, unit, sizedFor }: FittedNumberProps): ReactN
     <View style={[styles.number, { gap: unitSize / 4 }]}>
       <Text
         variant="display"
+        tone={isKnown ? 'text' : 'muted'}
         allowFontScaling={false}
         style={[styles.whole, { fontSize, lineHeight: fontSize * 1.2 }]}
       >
@@ -140,7 +142,7 @@ export function LiveFigure({ name, flex = 1, children }: LiveFigureProps): React
       aria-label={`${label} ${shown.value} ${shown.unit}`}
       style={[styles.tile, { flex, paddingHorizontal: 10 * scale, paddingVertical: 6 * scale }]}
     >
-      <Row gap="xs">
+      <Row style={{ gap: SPACE.xs * scale }}>
         <Icon name={icon} tone={tone} size={12 * scale} />
         <RideText variant="caption" tone="muted" numberOfLines={1}>
           {label}

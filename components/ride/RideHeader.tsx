@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Ride } from '../../src/domain/records/ride';
 import { useLiveRide } from '../../src/hooks/recording/useLiveRide';
+import { useTrainerStatus } from '../../src/hooks/sensors/useSensors';
 import { useLayout } from '../../src/hooks/useLayout';
 import { useFormat } from '../../src/hooks/usePreferences';
 import { TrainerChip } from '../sensors/TrainerChip';
@@ -30,10 +31,15 @@ function RideTimer(): ReactNode {
 function IndoorChip(): ReactNode {
   const { t } = useTranslation();
   const isPowerFree = useLiveRide((ride) => ride?.setup.isPowerFree);
-  return isPowerFree ? <Pill tone="muted" icon="flash-off" title={t('ride.powerFree')} /> : <TrainerChip />;
+  const { link } = useTrainerStatus();
+  return isPowerFree && link !== 'connected' ? (
+    <Pill tone="muted" icon="flash-off" title={t('ride.powerFree')} />
+  ) : (
+    <TrainerChip />
+  );
 }
 
-export function RideHeader({ kind }: Pick<Ride, 'kind'>): ReactNode {
+export function RideHeader({ kind, children }: Pick<Ride, 'kind'> & { children?: ReactNode }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [showsOptions, setShowsOptions] = useState(false);
@@ -44,14 +50,18 @@ export function RideHeader({ kind }: Pick<Ride, 'kind'>): ReactNode {
         label={t('ride.minimise')}
         onPress={() => navigation.navigate('Tabs', undefined, { pop: true })}
       />
-      <RideTimer />
-      <Row grow style={styles.chip}>
-        {kind === 'indoor' ? <IndoorChip /> : <LiveGpsChip />}
+      <Row gap="lg" style={children ? styles.yielding : undefined}>
+        <RideTimer />
+        {children}
       </Row>
+      <Row style={styles.chip}>{kind === 'indoor' ? <IndoorChip /> : <LiveGpsChip />}</Row>
       <IconButton icon="options" label={t('ride.options')} onPress={() => setShowsOptions(true)} />
       {showsOptions && <RideOptionsSheet kind={kind} onClose={() => setShowsOptions(false)} />}
     </Row>
   );
 }
 
-const styles = StyleSheet.create({ chip: { justifyContent: 'flex-end' } });
+const styles = StyleSheet.create({
+  yielding: { flexShrink: 1 },
+  chip: { flexGrow: 1, flexShrink: 1, justifyContent: 'flex-end' },
+});

@@ -2,8 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Ride } from '../../src/domain/records/ride';
-import { useLiveRide } from '../../src/hooks/recording/useLiveRide';
-import { useRideScale } from '../../src/hooks/ride/useRideScale';
+import { useRideRoom, useRideScale } from '../../src/hooks/ride/useRideScale';
 import { useLayout } from '../../src/hooks/useLayout';
 import { themedStyles } from '../../src/hooks/usePalette';
 import { SPACE } from '../../src/theme';
@@ -14,7 +13,8 @@ import { PauseOverlay } from './PauseOverlay';
 import { RideHeader } from './RideHeader';
 import { RideNotices } from './RideNotices';
 
-const MIN_BOARD_HEIGHT = 190;
+const MIN_BOARD_HEIGHT = 186;
+const BOARD_SHARES = { tight: 0.22, usual: 0.29, ample: 0.38 } as const;
 
 interface RideLayoutProps extends Pick<Ride, 'kind'> {
   figures: ReactNode;
@@ -31,10 +31,10 @@ export function RideLayout({ kind, figures, children }: RideLayoutProps): ReactN
   const insets = useSafeAreaInsets();
   const scale = useRideScale();
   const { isLandscape, isWide, height } = useLayout();
-  const hasWorkout = useLiveRide((ride) => Boolean(ride?.setup.workout));
+  const room = useRideRoom();
   const isShort = isLandscape && !isWide;
   const gutter = (isShort ? SPACE.sm : SPACE.gap) * scale;
-  const boardHeight = Math.max(MIN_BOARD_HEIGHT, height * (isWide ? 0.4 : hasWorkout ? 0.23 : 0.29));
+  const boardHeight = Math.max(MIN_BOARD_HEIGHT, height * BOARD_SHARES[room]);
   return (
     <View
       style={[
@@ -47,20 +47,19 @@ export function RideLayout({ kind, figures, children }: RideLayoutProps): ReactN
         },
       ]}
     >
-      <RideHeader kind={kind} />
+      <RideHeader kind={kind}>{isLandscape && <LapLine />}</RideHeader>
       <View style={[styles.body, { paddingHorizontal: gutter }, isLandscape && styles.sideBySide]}>
         <ScrollView style={styles.fill} contentContainerStyle={styles.scenery}>
           <RideNotices />
           <TargetStrip scale={scale} />
           {children}
-          {isShort && <LapLine />}
         </ScrollView>
         <View style={[styles.dashboard, isLandscape && (isShort ? styles.halfWidth : styles.sidePanel)]}>
           <View style={isLandscape ? styles.fill : { height: boardHeight }}>
             {figures}
             <PauseOverlay />
           </View>
-          {!isShort && <LapLine />}
+          {!isLandscape && <LapLine />}
           <ControlBar />
         </View>
       </View>

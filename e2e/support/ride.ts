@@ -32,6 +32,8 @@ export async function startRide(page: Page, { pairs = false } = {}) {
   await button(page, 'Start ride').click();
   if (pairs) await pairInSheet(page, ['trainer', 'strap']);
   await expect(button(page, 'Lap')).toBeVisible();
+  // Time that passes before the receiver has started would be ridden without it.
+  await expect(page.getByText('Finding GPS')).toBeHidden();
 }
 
 export async function startIndoorRide(page: Page, { route = '', pairs = true } = {}) {
@@ -45,6 +47,13 @@ export async function startOutdoorRide(page: Page, { route = '', type = 'Road' }
   await page.getByRole('radio', { name: type, exact: true }).click();
   if (route) await chooseRoute(page, route);
   await startRide(page);
+}
+
+/** The journal has at most one write under way and one due, and a read queues behind each. */
+export async function reloadOnceWritten(page: Page) {
+  for (let write = 0; write < 2; write++)
+    await page.evaluate(() => cobblewatt.app.db.read(async () => undefined));
+  await page.reload();
 }
 
 /** From the ride to its summary. */

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import type { IndoorSetup } from '../../../src/hooks/ride/useIndoorSetup';
 import { AccessBanner } from '../../sensors/AccessBanner';
 import { SensorChip } from '../../sensors/SensorChip';
 import { TrainerChip } from '../../sensors/TrainerChip';
-import { Button, Card, Row } from '../../ui';
+import { Button, Card, Row, Stack } from '../../ui';
 
 export function TrainerCard({ setup }: { setup: IndoorSetup }): ReactNode {
   const { t } = useTranslation();
@@ -27,14 +28,18 @@ export function TrainerCard({ setup }: { setup: IndoorSetup }): ReactNode {
       subtitle={t(`rideSetup.trainerHints.${trainerState}`)}
     >
       {isRadioOff && <AccessBanner />}
-      <Row gap="sm" wrap>
-        <TrainerChip onRidePowerFree={startPowerFree} />
-        {trainerState === 'connected' && <SensorChip figure="powerW" place="indoor" />}
-        <SensorChip figure="heartRateBpm" place="indoor" />
-      </Row>
-      {trainerState !== 'connected' && (
-        <Button variant="link" title={t('rideSetup.withoutTrainer')} onPress={startPowerFree} />
-      )}
+      <Stack gap="none">
+        <Row gap="sm" wrap style={styles.chips}>
+          <TrainerChip onRidePowerFree={startPowerFree} />
+          {trainerState === 'connected' && <SensorChip figure="powerW" place="indoor" />}
+          <SensorChip figure="heartRateBpm" place="indoor" />
+        </Row>
+        {trainerState !== 'connected' && (
+          <Button variant="link" title={t('rideSetup.withoutTrainer')} onPress={startPowerFree} />
+        )}
+      </Stack>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ chips: { rowGap: 0 } });

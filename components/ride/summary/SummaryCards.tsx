@@ -1,9 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { hasReadings } from '../../../src/domain/activity/stretches';
 import { MAX_NAME_LENGTH } from '../../../src/hooks/formFields';
 import type { RideReview } from '../../../src/hooks/ride/useRideSummary';
 import { useFormat } from '../../../src/hooks/usePreferences';
 import type { SummaryEdits } from '../../../src/services/recording/recordingTypes';
+import { CourseMap } from '../../map/CourseMap';
 import { BikePicker, RideTypePicker } from '../../rider/RidePickers';
 import { LapsCard } from '../../rideReport/LapsCard';
 import { RideMetricsCard } from '../../rideReport/RideMetricsCard';
@@ -75,6 +78,11 @@ export function SummaryCards(props: SummaryCardsProps): ReactNode {
       }
       second={
         <>
+          {ride.kind === 'outdoor' && hasReadings(samples, 'lat') && (
+            <View style={styles.map}>
+              <CourseMap track={samples} />
+            </View>
+          )}
           <ZoneDistributionCard ride={ride} />
           <IntervalsCard ride={ride} samples={samples} />
           <LapsCard ride={ride} samples={samples} onChange={(laps) => onEdit({ laps })} />
@@ -84,3 +92,5 @@ export function SummaryCards(props: SummaryCardsProps): ReactNode {
     />
   );
 }
+
+const styles = StyleSheet.create({ map: { height: 260 } });

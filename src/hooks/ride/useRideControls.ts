@@ -1,6 +1,8 @@
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useApp } from '../useApp';
+import { useFormat } from '../usePreferences';
+import { describeOpenLap } from './describeOpenLap';
 
 export interface RideControls {
   lap(): void;
@@ -16,11 +18,18 @@ export interface RideControls {
 
 /** What buttons and keys do to the ride. The handlers keep their identity, and do nothing without a ride. */
 export function useRideControls(): RideControls {
-  const { recording, endPrompt } = useApp();
+  const { recording, endPrompt, notify } = useApp();
+  const format = useFormat();
   return useMemo(() => {
     const status = (): string | undefined => recording.snapshot()?.status;
     return {
-      lap: recording.lap,
+      lap() {
+        const before = recording.snapshot();
+        recording.lap();
+        if (!before || recording.snapshot()?.laps.length === before.laps.length) return;
+        const { title, time, distance } = describeOpenLap(before, format);
+        notify({ kind: 'success', title: [title, time, distance].filter(Boolean).join(' · ') });
+      },
       resume: recording.resume,
       stayPaused: recording.stayPaused,
       setEnduro: recording.setEnduro,
@@ -32,7 +41,7 @@ export function useRideControls(): RideControls {
         recording.end();
       },
     };
-  }, [endPrompt, recording]);
+  }, [endPrompt, format, notify, recording]);
 }
 
 export const useIsAskedToEnd = (): boolean => useStore(useApp().endPrompt, ({ isOpen }) => isOpen);

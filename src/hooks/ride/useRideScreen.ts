@@ -24,7 +24,8 @@ function useScreenOfRide(): RideScreenName | null {
   const isFocused = useIsFocused();
   const screen = useLiveRide(screenOfRide);
   useEffect(() => {
-    if (isFocused && screen && screen !== name) navigation.dispatch(StackActions.replace(screen));
+    // This replaces the open screen, unless the ride's is already further down the stack.
+    if (isFocused && screen && screen !== name) navigation.dispatch(StackActions.popTo(screen));
   }, [isFocused, name, navigation, screen]);
   return screen;
 }
