@@ -101,7 +101,7 @@ test('the target strip steers the trainer, rescues a rider, and the summary show
   expect(await lastWrite(page)).not.toContain('ERG');
 
   await endRide(page);
-  await expect(page.getByText('Under, at 90%')).toBeVisible();
+  await expect(page.getByText('Under, intensity 90%')).toBeVisible();
   await expect(page.getByText('Not ridden')).toBeVisible();
 });
 

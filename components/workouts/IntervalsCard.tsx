@@ -1,6 +1,6 @@
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { tracesOf } from '../../src/domain/history/traces';
+import { traceOf } from '../../src/domain/history/traces';
 import type { Ride } from '../../src/domain/records/ride';
 import type { WorkoutPlan } from '../../src/domain/records/workout';
 import { sliceSamples, type Samples } from '../../src/domain/samples';
@@ -54,9 +54,7 @@ function Intervals({ ride, samples, plan }: IntervalsCardProps & { plan: Workout
     const onTimer = { ...plan, steps: stepsOnTimer(plan) };
     return {
       drawn: onTimer,
-      power: tracesOf(sliceSamples(samples, 0, plannedDurationS(onTimer))).find(
-        ({ channel }) => channel === 'powerW',
-      ),
+      power: traceOf(sliceSamples(samples, 0, plannedDurationS(onTimer)), 'powerW'),
     };
   }, [plan, samples]);
   // Nobody finishes a ramp, so the steps that were not reached are no shortfall.

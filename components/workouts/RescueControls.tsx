@@ -10,7 +10,7 @@ import type { TouchableProps } from '../ui/Touchable';
 
 interface RescueControlsProps {
   session: WorkoutSession;
-  /** Null in a test, which is ridden as written. */
+  /** Null where it does not apply: in the ramp test, and without power. */
   intensityPct: number | null;
   /** Null where no trainer is steered. */
   isErgOn: boolean | null;

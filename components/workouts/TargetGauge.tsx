@@ -12,22 +12,42 @@ const STANDINGS = {
   under: { icon: 'arrow-up', tone: 'primary' },
   on_target: { icon: 'checkmark', tone: 'success' },
   over: { icon: 'arrow-down', tone: 'warning' },
+  settling: { icon: 'hourglass-outline', tone: 'muted' },
   silent: { icon: 'remove', tone: 'muted' },
 } as const;
 
 interface TargetGaugeProps {
   range: Range;
   actual: number | null;
+  /** The reading lags behind the effort, so it is too soon to correct the rider. */
+  isSettling: boolean;
   measure(value: number): Measure;
   scale: number;
 }
 
+function standingOf(
+  actual: number | null,
+  { low, high }: Range,
+  isSettling: boolean,
+): keyof typeof STANDINGS {
+  if (actual === null) return 'silent';
+  if (actual >= low && actual <= high) return 'on_target';
+  if (isSettling) return 'settling';
+  return actual < low ? 'under' : 'over';
+}
+
 /** The target is the middle third of the track, and the needle is the rider. */
-export function TargetGauge({ range: { low, high }, actual, measure, scale }: TargetGaugeProps): ReactNode {
+export function TargetGauge({
+  range: { low, high },
+  actual,
+  isSettling,
+  measure,
+  scale,
+}: TargetGaugeProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const palette = usePalette();
-  const standing = actual === null ? 'silent' : actual < low ? 'under' : actual > high ? 'over' : 'on_target';
+  const standing = standingOf(actual, { low, high }, isSettling);
   const { icon, tone } = STANDINGS[standing];
   const needlePct = clamp((1 + ((actual ?? 0) - low) / Math.max(1, high - low)) / 3, 0.01, 0.99) * 100;
   return (

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { CurrentStep } from '../../src/domain/workouts/player/playerView';
 import { stepsAsTimed } from '../../src/domain/workouts/player/timeline';
-import { effortOf } from '../../src/domain/workouts/targets';
+import { effortOf, HR_SETTLES_WITHIN_S } from '../../src/domain/workouts/targets';
 import { themedStyles } from '../../src/hooks/usePalette';
 import { useFormat } from '../../src/hooks/usePreferences';
 import { describeTarget } from '../../src/hooks/workouts/describeTarget';
@@ -117,6 +117,7 @@ function RunningStep(props: StepProps): ReactNode {
         <TargetGauge
           range={range}
           actual={actual}
+          isSettling={guidance === 'heart_rate' && current.offsetS < HR_SETTLES_WITHIN_S}
           measure={guidance === 'power' ? format.power : format.heartRate}
           scale={scale}
         />
@@ -129,7 +130,7 @@ function RunningStep(props: StepProps): ReactNode {
       <WorkoutProfile plan={drawn} ftpW={ftpW} height={36 * scale} cursorS={workout.timerS} />
       <RescueControls
         session={session}
-        intensityPct={plan.purpose === 'ramp_test' ? null : workout.intensityPct}
+        intensityPct={plan.purpose === 'ramp_test' || guidance !== 'power' ? null : workout.intensityPct}
         isErgOn={workout.isErgOn}
         isOnRamp={workout.isOnRamp}
       />

@@ -3,7 +3,7 @@ import { MAX_REAL_POWER_W } from '../metrics/power';
 import type { RideBasis } from '../records/ride';
 import type { WorkoutPlan, WorkoutStep } from '../records/workout';
 import { CHANNELS, type Samples } from '../samples';
-import { heartRateRange, keySteps, powerRangeAt, type Range } from './targets';
+import { heartRateRange, HR_SETTLES_WITHIN_S, keySteps, powerRangeAt, type Range } from './targets';
 
 type Basis = Pick<RideBasis, 'ftpW' | 'riderMaxHr' | 'isEbike'>;
 
@@ -23,7 +23,6 @@ export interface StepResult {
   credit: number;
 }
 
-const HR_SETTLES_WITHIN_S = 120;
 // A trainer, or a rider, takes a moment to reach a new target.
 const RESPONSE_S = 3;
 const TOLERANCE = 0.02;

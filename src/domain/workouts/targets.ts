@@ -6,6 +6,7 @@ const FREE_STEP_SHARE = 0.6;
 // Nobody holds one exact figure, so a single target is given this much room to each side.
 const EXACT_TARGET_REACH = 0.04;
 export const ENDURANCE_ZONE = 1;
+export const HR_SETTLES_WITHIN_S = 120;
 const HR_ZONE_EDGES = [0.5, ...HR_ZONE_FLOORS, 1];
 
 /** One word for each power zone. */

@@ -132,6 +132,7 @@ export const workouts = {
       under: '{{actual}} · Push on',
       on_target: '{{actual}} · On target',
       over: '{{actual}} · Ease off',
+      settling: '{{actual}} · Settling',
       silent: 'No reading',
     },
     intensity: 'Intensity',
@@ -153,7 +154,7 @@ export const workouts = {
     planned: 'Planned',
     done: 'Done',
     completed: '{{percent}} done',
-    setTo: 'at {{percent}}',
+    setTo: 'intensity {{percent}}',
     verdicts: {
       on_target: 'On target',
       over: 'Over',
