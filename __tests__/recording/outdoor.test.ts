@@ -26,6 +26,16 @@ test('a ride along a route saves that route’s distance and climbing', async ()
   expect(ride).toMatchObject({ gainApproximate: false, maxSpeedMs: 7, routeId: route.id });
 });
 
+test('a tunnel is moving time, so the average speed stays true', async () => {
+  const device = await startOutdoors();
+  for (const isOutage of [false, true, false]) {
+    setGps(device, { isOutage });
+    await pass(device, isOutage ? 75 : 20);
+  }
+  const { distanceM, movingS } = await device.app.recording.save();
+  expect(distanceM / movingS).toBeCloseTo(7, 0);
+});
+
 test('switching auto-pause off in mid-ride ends the pause', async () => {
   const device = await startOutdoors();
   await pass(device, 10);
