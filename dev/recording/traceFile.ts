@@ -8,6 +8,8 @@ import { lastIndexAtMost } from '../../src/utils/numbers';
 import { startReplay, type Replay } from './replay';
 
 const LONGEST_TRACE_S = 7 * 24 * 3600;
+const MOST_FIXES_PER_S = 25;
+const NUMERIC_COLUMN = /_(m|ms|deg)$/;
 
 type Row<Name extends string> = Record<Name, number> & Record<string, number | undefined>;
 
@@ -21,7 +23,8 @@ function readRows<Name extends string>(path: string, required: Name[]): Row<Name
   const refuse = (why: string): never => {
     throw new Error(`${basename(path)} ${why}.`);
   };
-  for (const name of required) if (!names.includes(name)) refuse(`has no ${name} column`);
+  for (const name of required)
+    if (!names.includes(name)) refuse(`has no ${name} among the comma-separated names on line 1`);
   if (rows.length === 0) refuse('has no rows');
   return rows.flatMap((cells, index) => {
     if (cells.every((cell) => cell === '')) return [];
@@ -32,6 +35,10 @@ function readRows<Name extends string>(path: string, required: Name[]): Row<Name
     );
     for (const name of required)
       if (!Number.isFinite(row[name])) refuse(`has no ${name} on line ${index + 2}`);
+    const unreadable = names.find(
+      (name, column) => NUMERIC_COLUMN.test(name) && Number.isNaN(row[name]) && cells[column] !== 'nan',
+    );
+    if (unreadable) refuse(`has a ${unreadable} that is not a number on line ${index + 2}`);
     return [row as Row<Name>];
   });
 }
@@ -67,6 +74,8 @@ export function replayTrace(
   const startAt = fixTimes[0];
   const lastS = Math.ceil((fixTimes[fixTimes.length - 1] - startAt) / 1000);
   if (lastS > LONGEST_TRACE_S) throw new Error('The trace spans more than a week. Check its timestamps.');
+  if (fixes.length > MOST_FIXES_PER_S * Math.max(1, lastS))
+    throw new Error('The timestamps are too close together to be milliseconds.');
 
   const replay = startReplay({ autoPause, startAt });
   for (let timeS = 0, delivered = 0; timeS <= lastS; timeS++) {
