@@ -7,6 +7,7 @@ import { loadSeason, type SeasonOptions } from '.';
 const SIZES: { title: string; options: SeasonOptions }[] = [
   { title: 'Load a month', options: { weeks: 5 } },
   { title: 'Load a season', options: {} },
+  { title: 'Load 30 rides', options: { rideCount: 30 } },
   { title: 'Load 3,000 rides', options: { rideCount: 3000 } },
 ];
 

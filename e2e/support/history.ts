@@ -15,5 +15,5 @@ export const listedRides = (page: Page) => page.getByTestId('listed-ride');
 /** Stores rides as an import would. Build them with `draftOf`. */
 export const addRides = (page: Page, ...drafts) =>
   page.evaluate(async (all) => {
-    for (const draft of all) await cobblewatt.app.rides.add(draft);
+    await Promise.all(all.map((draft) => cobblewatt.app.rides.add(draft)));
   }, drafts);
