@@ -2,10 +2,12 @@ import { setImmediate } from 'node:timers/promises';
 import { readWholeVersion } from '../../src/db/absorbVersion';
 import { RECORD_REPOSITORIES } from '../../src/db/repositories';
 import { versionRepository } from '../../src/db/repositories/versionRepository';
+import type { DeviceKind } from '../../src/domain/records/ride';
 import type { RecordVersion } from '../../src/domain/records/versions';
 import type { Network } from '../../src/ports/system';
 import type { LinkingState } from '../../src/services/sync/pairing/linkingService';
 import { startTestDevice, type TestDevice, type TestDeviceOptions } from '../testing/testDevice';
+import { createInProcessStandIn, type InProcessStandIn } from './standIn';
 
 const STEP_PATIENCE_MS = 60_000;
 
@@ -61,6 +63,17 @@ export async function linkDevices(holder: TestDevice, ...joiners: TestDevice[]):
     for (const device of [holder, joiner]) device.app.linking.cancel();
   }
   await syncAll(...joiners, holder);
+}
+
+/** A stand-in server, and one linked device of each kind given. */
+export async function startLinkedDevices(
+  ...kinds: DeviceKind[]
+): Promise<{ server: InProcessStandIn; devices: TestDevice[] }> {
+  const server = createInProcessStandIn();
+  const devices = await Promise.all(kinds.map((kind) => startSyncDevice(server, { kind })));
+  await linkDevices(devices[0], ...devices.slice(1));
+  await syncAll(...devices);
+  return { server, devices };
 }
 
 /** All that the rider owns on a device, by `type id`, to compare with another's. */
