@@ -94,6 +94,22 @@ test('neither a change nor foregrounding cuts Retry-After short', async () => {
   expect(times).toEqual([times[0], times[0] + 30_000]);
 });
 
+test('a long upload that meets the rate limit waits and goes on, with no problem shown', async () => {
+  const {
+    server,
+    devices: [phone],
+  } = await startLinkedDevices('phone', 'tv');
+  for (let nth = 0; nth < 9; nth++) await addBike(phone, `Bike ${nth}`);
+  const { fetch } = server;
+  let count = 0;
+  server.fetch = async (url, init) =>
+    ++count === 5 ? new Response('', { status: 429, headers: { 'retry-after': '7' } }) : fetch(url, init);
+  await phone.app.sync.now();
+  expect([await pendingOn(phone), problemOn(phone)]).toEqual([9, undefined]);
+  await wait(phone, 7000);
+  expect(await pendingOn(phone)).toBe(0);
+});
+
 test('a server that never answers blocks no save, and is given up on', async () => {
   const {
     server,

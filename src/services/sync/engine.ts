@@ -96,8 +96,10 @@ export function startEngine(dependencies: EngineDependencies): Engine {
       await runSync(link, { ...dependencies, clock, onProfileQuestion });
       dependencies.onSynced(link.movedBlobs > 0);
     } catch (error) {
-      // A long transfer meets the group's rate limit as a matter of course.
-      if (isFailure(error, 'rateLimited') && link.movedBlobs > 0) return error.retryAfterMs;
+      // A long transfer, by this device or the one that it just joined, meets the rate limit as a matter of course.
+      const isTransferring = link.movedBlobs > 0 || membership.current()?.stage === 'firstSync';
+      if (isTransferring && isFailure(error, 'rateLimited') && error.retryAfterMs > 0)
+        return error.retryAfterMs;
       throw error;
     }
   }

@@ -12,6 +12,7 @@ import { SYNCED_REPOSITORIES, type Link } from './link';
 import { withheldTypes } from './profiles';
 
 const RECORDS_PER_COMMIT = 20;
+const PARALLEL_UPLOADS = 4;
 
 /** The FTP log goes before the rider, so that a joiner that sees the rider has the whole profile. */
 const TYPE_ORDER = [ftpRepository, ...SYNCED_REPOSITORIES].map(({ type }) => type);
@@ -62,7 +63,8 @@ async function sendRecord(link: Link, record: RecordKey, accepted: Accepted): Pr
   if (ids.some((id) => known.get(id)?.state === 'newer')) return false;
 
   for (const [index, id] of ids.entries()) {
-    const { part, chunkCount, version } = parts[index];
+    const { part, chunkCount, version, chunk } = parts[index];
+    if (chunk) await link.pause();
     const replacedTag = known.get(id)?.tag;
     const receipt = await api.put(id, sealPart(keys, parts[index], random), replacedTag);
     if (!receipt) return true;
@@ -76,6 +78,7 @@ async function sendRecord(link: Link, record: RecordKey, accepted: Accepted): Pr
 }
 
 function commit({ db }: Link, { blobs, revisions }: Accepted): Promise<void> {
+  blobs.sort((one, other) => one.seq - other.seq);
   return db.write(async (tx) => {
     for (const { record, blob } of blobs) await syncBlobRepository.put(tx, record, blob);
     for (const revision of revisions) await syncPendingRepository.markSent(tx, revision);
@@ -88,23 +91,41 @@ function commit({ db }: Link, { blobs, revisions }: Accepted): Promise<void> {
   });
 }
 
+/** Each batch is of one type, so that sending its records side by side keeps the types in order. */
+function batchesOf(records: readonly PendingRecord[]): PendingRecord[][] {
+  const batches: PendingRecord[][] = [];
+  for (const record of records) {
+    const last = batches.at(-1);
+    const isAlike = last?.[0].type === record.type && last[0].deleted === record.deleted;
+    if (isAlike && last.length < RECORDS_PER_COMMIT) last.push(record);
+    else batches.push([record]);
+  }
+  return batches;
+}
+
+async function sendBatch(link: Link, waiting: PendingRecord[], pushed: Pushed): Promise<void> {
+  const accepted: Accepted = { blobs: [], revisions: [] };
+  const failures: unknown[] = [];
+  async function sendInTurn(): Promise<void> {
+    for (let record = waiting.shift(); record && failures.length === 0; record = waiting.shift()) {
+      try {
+        if (await sendRecord(link, record, accepted)) pushed.hasSent = true;
+      } catch (error) {
+        if (isFailure(error, 'quota', 'tooLarge')) pushed.refusal = error;
+        else failures.push(error);
+      }
+    }
+  }
+  await Promise.all(Array.from({ length: PARALLEL_UPLOADS }, sendInTurn));
+  await commit(link, accepted);
+  if (failures.length > 0) throw failures[0];
+}
+
 export async function sendRecords(link: Link, records: readonly PendingRecord[]): Promise<Pushed> {
   const pushed: Pushed = { hasSent: false };
-  for (let start = 0; start < records.length; start += RECORDS_PER_COMMIT) {
-    const accepted: Accepted = { blobs: [], revisions: [] };
-    try {
-      for (const record of records.slice(start, start + RECORDS_PER_COMMIT)) {
-        try {
-          if (await sendRecord(link, record, accepted)) pushed.hasSent = true;
-        } catch (error) {
-          if (!isFailure(error, 'quota', 'tooLarge')) throw error;
-          pushed.refusal = error;
-          if (error.problem === 'quota' && !record.deleted) return pushed;
-        }
-      }
-    } finally {
-      await commit(link, accepted);
-    }
+  for (const batch of batchesOf(records)) {
+    await sendBatch(link, [...batch], pushed);
+    if (pushed.refusal?.problem === 'quota' && !batch[0].deleted) break;
   }
   return pushed;
 }

@@ -75,7 +75,9 @@ export function createScheduler({ clock, random, canRun, run, pollInMs, publish 
     const dueAt = Math.max(clock.monotonic() + delayMs, backoffUntil, retryAfterUntil);
     if (!isOn() || (plan && plan.dueAt <= dueAt)) return;
     cancelPlan();
-    plan = { dueAt, cancel: clock.after(dueAt - clock.monotonic(), runNow) };
+    // A sync that is ahead in the queue may fail, and replace this plan with its backoff.
+    const carryOut = (): void => void inTurn(async (signal) => plan?.dueAt === dueAt && attempt(signal));
+    plan = { dueAt, cancel: clock.after(dueAt - clock.monotonic(), carryOut) };
   }
 
   function retryAfter(serverWaitMs: number, backoffMs: number): void {
