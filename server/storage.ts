@@ -29,9 +29,8 @@ export interface Swap {
   expectedTag: string | null;
   /** The most that the group may hold beforehand. */
   maxUsage: Usage;
-  /** Counted by the same call, which saves the busiest path a round trip. */
-  meter: Meter;
-  maxCount: number;
+  /** The most requests that may have been counted. A write counts itself, which saves a round trip. */
+  maxRequests: number;
 }
 
 export interface GroupView {
@@ -56,8 +55,10 @@ export interface Storage {
   /** Does nothing if the group exists. */
   createGroup(groupId: string): Promise<void>;
   closeGroup(groupId: string): Promise<void>;
-  /** Compare and swap, in an open group. `seq` is null, and no blob is written, if any expectation fails. */
-  swap(swap: Swap): Promise<{ seq: number | null; tally: Tally }>;
+  /** A group that does not exist has made none. */
+  countRequest(groupId: string, windowS: number): Promise<Tally>;
+  /** Compare and swap, in an open group. Gives the blob's number, or null if any expectation fails. */
+  swap(swap: Swap): Promise<number | null>;
   inspect(groupId: string, blobId: string): Promise<GroupView | null>;
   /** The blobs after `since` that fit, with the counter and digest of that same moment. */
   readPage(groupId: string, since: number, max: Usage): Promise<GroupPage | null>;

@@ -36,6 +36,10 @@ test('every kind of record arrives, and a deleted route leaves its ride without 
       weakness: 'vo2',
       startDate: '2024-01-01',
       weeks: 3,
+      ordinal: 0,
+      endDate: '2024-01-21',
+      pickedByRider: true,
+      beforeW: 300,
       status: 'done',
     });
     await workoutLibraryRepository.insert(tx, {

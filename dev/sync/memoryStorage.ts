@@ -56,18 +56,20 @@ export function createMemoryStorage(): MemoryStorage {
     createGroup: async (groupId) => void groups.set(groupId, groups.get(groupId) ?? emptyGroup(false)),
     closeGroup: async (groupId) => void groups.set(groupId, emptyGroup(true)),
 
-    async swap({ groupId, blob, expectedTag, maxUsage, meter, maxCount }) {
-      const tally = count(meter, 1);
+    countRequest: async (groupId, windowS) => count({ key: groupId, windowS }, groups.has(groupId) ? 1 : 0),
+
+    async swap({ groupId, blob, expectedTag, maxUsage, maxRequests }) {
       const group = groups.get(groupId);
       const before = group?.blobs.get(blob.id);
-      const isExpected = tally.count <= maxCount && (before?.tag ?? null) === expectedTag;
-      if (!isExpected || !group || group.isClosed || !isWithin(usageOf(group), maxUsage))
-        return { seq: null, tally };
+      const requests = meters.get(groupId) ?? { count: 0, expiresAt: 0 };
+      const isExpected = requests.count <= maxRequests && (before?.tag ?? null) === expectedTag;
+      if (!isExpected || !group || group.isClosed || !isWithin(usageOf(group), maxUsage)) return null;
+      meters.set(groupId, { ...requests, count: requests.count + 1 });
       group.blobs.delete(blob.id);
       group.blobs.set(blob.id, { ...blob, seq: ++group.counter });
       group.bytes += blob.body.length - (before?.body.length ?? 0);
       group.digest = xorTags(group.digest, xorTags(blob.tag, before?.tag ?? EMPTY_DIGEST));
-      return { seq: group.counter, tally };
+      return group.counter;
     },
 
     async inspect(groupId, blobId) {

@@ -11,6 +11,8 @@ const MIGRATIONS: readonly string[] = [
      digest bigint NOT NULL DEFAULT 0,
      blobs integer NOT NULL DEFAULT 0,
      bytes bigint NOT NULL DEFAULT 0,
+     requests integer NOT NULL DEFAULT 0,
+     resets_at timestamptz NOT NULL DEFAULT now(),
      is_closed boolean NOT NULL DEFAULT false
    ) WITH (fillfactor = 70);
 
@@ -28,9 +30,8 @@ const MIGRATIONS: readonly string[] = [
 
    CREATE TABLE mailboxes (code text PRIMARY KEY, bodies bytea[] NOT NULL, expires_at timestamptz NOT NULL);
 
-   -- Unlogged, so that a poll waits for no disk. A crash only forgives what was counted.
-   CREATE UNLOGGED TABLE meters (key bytea PRIMARY KEY, count integer NOT NULL, expires_at timestamptz NOT NULL)
-     WITH (fillfactor = 70);
+   -- Unlogged, so that no trace of an address reaches the write-ahead log or a replica.
+   CREATE UNLOGGED TABLE meters (key bytea PRIMARY KEY, count integer NOT NULL, resets_at timestamptz NOT NULL);
 
    CREATE TABLE address_key AS SELECT uuid_send(gen_random_uuid()) || uuid_send(gen_random_uuid()) AS key`,
 ];

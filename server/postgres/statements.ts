@@ -1,44 +1,48 @@
-/** $1 key, $2 window in seconds, $3 how much to add. */
-const COUNT = `
-  INSERT INTO meters AS meter VALUES ($1, greatest($3, 0), now() + make_interval(secs => $2))
-  ON CONFLICT (key) DO UPDATE SET
-    count = CASE WHEN meter.expires_at > now() THEN meter.count + $3 ELSE excluded.count END,
-    expires_at = CASE WHEN meter.expires_at > now() THEN meter.expires_at ELSE excluded.expires_at END
-  RETURNING count, date_part('epoch', expires_at - now()) AS "resetsInS"`;
-
 /**
- * $1 to $3 as in COUNT, $4 highest count, $5 group, $6 most blobs, $7 most bytes, $8 blob, $9 tag, $10 body.
+ * $1 group, $2 most requests, $3 most blobs, $4 most bytes, $5 blob, $6 tag, $7 body.
  *
  * The group's row stays locked until the commit, so numbers become visible in their order. With a
  * sequence, 2 could commit before 1, and a reader would pass over 1 for ever.
  */
 const swap = (write: string): string => `
-  WITH tally AS (${COUNT}),
-  locked AS (
+  WITH locked AS (
     SELECT counter + 1 AS seq FROM groups
-    WHERE id = $5 AND NOT is_closed AND blobs <= $6 AND bytes <= $7 AND (SELECT count FROM tally) <= $4
+    WHERE id = $1 AND NOT is_closed AND requests <= $2 AND blobs <= $3 AND bytes <= $4
     FOR NO KEY UPDATE
   ),
-  written (seq, old_tag, added_blobs, added_bytes) AS (${write}),
-  totalled AS (
-    UPDATE groups
-    SET counter = seq, digest = digest # old_tag # $9, blobs = blobs + added_blobs, bytes = bytes + added_bytes
-    FROM written WHERE id = $5
-  )
-  SELECT count, "resetsInS", (SELECT seq FROM written) FROM tally`;
+  written (seq, old_tag, added_blobs, added_bytes) AS (${write})
+  UPDATE groups SET
+    counter = seq, digest = digest # old_tag # $6, requests = requests + 1,
+    blobs = blobs + added_blobs, bytes = bytes + added_bytes
+  FROM written WHERE id = $1 RETURNING seq`;
+
+/** Adds to a count while its window lasts, or starts a new window of $2 seconds. */
+const addWithinWindow = (table: string, count: string, by: string): string => `
+  ${count} = greatest(0, ${by} + CASE WHEN ${table}.resets_at > now() THEN ${table}.${count} ELSE 0 END),
+  resets_at = CASE WHEN ${table}.resets_at > now() THEN ${table}.resets_at ELSE now() + make_interval(secs => $2) END`;
+const RESETS_IN = `date_part('epoch', resets_at - now()) AS "resetsInS"`;
 
 export const STATEMENTS = {
-  count: COUNT,
+  count: `
+    INSERT INTO meters VALUES ($1, greatest($3, 0), now() + make_interval(secs => $2))
+    ON CONFLICT (key) DO UPDATE SET ${addWithinWindow('meters', 'count', '$3')}
+    RETURNING count, ${RESETS_IN}`,
+
+  // This one commit waits for no disk, since a crash would only forgive a request.
+  countRequest: `
+    UPDATE groups SET ${addWithinWindow('groups', 'requests', '1')} WHERE id = $1
+    RETURNING requests AS count, ${RESETS_IN}, set_config('synchronous_commit', 'off', true)`,
 
   addBlob: swap(`
-    INSERT INTO blobs SELECT $5, $8, seq, $9, $10 FROM locked ON CONFLICT (group_id, id) DO NOTHING
+    INSERT INTO blobs SELECT $1, $5, seq, $6, $7 FROM locked ON CONFLICT (group_id, id) DO NOTHING
     RETURNING seq, 0::bigint, 1, octet_length(body)`),
 
-  // $11 is the expected tag.
+  // $8 is the expected tag.
   replaceBlob: swap(`
-    UPDATE blobs SET seq = locked.seq, tag = $9, body = $10
+    UPDATE blobs SET seq = locked.seq, tag = $6, body = $7
     FROM locked, blobs AS before
-    WHERE (blobs.group_id, blobs.id, blobs.tag) = ($5, $8, $11) AND (before.group_id, before.id, before.tag) = ($5, $8, $11)
+    WHERE (blobs.group_id, blobs.id, blobs.tag) = ($1, $5, $8)
+      AND (before.group_id, before.id, before.tag) = ($1, $5, $8)
     RETURNING blobs.seq, before.tag, 0, octet_length(blobs.body) - octet_length(before.body)`),
 
   inspect: `
@@ -69,6 +73,6 @@ export const STATEMENTS = {
 
   addressKey: 'SELECT key FROM address_key',
   sweepMailboxes: 'DELETE FROM mailboxes WHERE expires_at <= now()',
-  sweepMeters: 'DELETE FROM meters WHERE expires_at <= now()',
+  sweepMeters: 'DELETE FROM meters WHERE resets_at <= now()',
   ping: 'SELECT 1',
 } as const;

@@ -70,15 +70,16 @@ export async function openPostgresStorage(
       await run('eraseBlobs', bytesOf(groupId));
     },
 
-    async swap({ groupId, blob, expectedTag, maxUsage, meter, maxCount }) {
-      const [{ seq, ...tally }] = await run<Tally & { seq: Int8 | null }>(
-        expectedTag === null ? 'addBlob' : 'replaceBlob',
-        ...[bytesOf(meter.key), meter.windowS, 1, maxCount],
-        ...[bytesOf(groupId), maxUsage.blobs, maxUsage.bytes],
-        ...[bytesOf(blob.id), tagToInt8(blob.tag), blob.body],
-        ...(expectedTag === null ? [] : [tagToInt8(expectedTag)]),
-      );
-      return { seq: seq === null ? null : Number(seq), tally };
+    countRequest: async (groupId, windowS) =>
+      (await run<Tally>('countRequest', bytesOf(groupId), windowS))[0] ?? { count: 0, resetsInS: 0 },
+
+    async swap({ groupId, blob, expectedTag, maxUsage, maxRequests }) {
+      const group = [bytesOf(groupId), maxRequests, maxUsage.blobs, maxUsage.bytes];
+      const values = [...group, bytesOf(blob.id), tagToInt8(blob.tag), blob.body];
+      const [written] = await (expectedTag === null
+        ? run('addBlob', ...values)
+        : run('replaceBlob', ...values, tagToInt8(expectedTag)));
+      return written ? Number(written.seq) : null;
     },
 
     async inspect(groupId, blobId) {

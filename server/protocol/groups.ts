@@ -1,6 +1,6 @@
 import { CLOSE_BLOB_ID, EMPTY_DIGEST, type FeedPage, type Receipt } from '../../src/contracts/sync';
 import type { Limits } from '../limits';
-import type { GroupView, Meter, Storage } from '../storage';
+import type { GroupView, Storage } from '../storage';
 import { spendAllowance } from './addresses';
 import { Rejection, requireWithin } from './rejection';
 import {
@@ -21,7 +21,10 @@ export interface BlobRules {
 
 export function createGroupRules(storage: Storage, limits: Limits): BlobRules {
   const { group: quota, groupRequests } = limits;
-  const meterOf = (groupId: string): Meter => ({ key: groupId, windowS: groupRequests.windowS });
+
+  async function admit(groupId: string): Promise<void> {
+    requireWithin(groupRequests, await storage.countRequest(groupId, groupRequests.windowS));
+  }
 
   async function create(groupId: string, { address }: Caller): Promise<void> {
     await spendAllowance({ storage, limits }, 'newGroups', address);
@@ -50,31 +53,27 @@ export function createGroupRules(storage: Storage, limits: Limits): BlobRules {
       requireBody(request, limits.blobBytes);
       const expectedTag = expectedTagOf(request);
       const tag = tagOf(body);
-      const swap = {
-        groupId,
-        blob: { id, tag, body },
-        expectedTag,
-        meter: meterOf(groupId),
-        maxCount: groupRequests.max,
-      };
+      const write = { groupId, blob: { id, tag, body }, expectedTag };
       // Nearly every write passes this first, cautious attempt. Only the rest pay for finding out why not.
-      let maxUsage = { blobs: quota.blobs - 1, bytes: quota.bytes - body.length };
-      for (;;) {
-        const { seq, tally } = await storage.swap({ ...swap, maxUsage });
-        if (seq !== null) return { seq, tag };
-        requireWithin(groupRequests, tally);
+      const roomy = { blobs: quota.blobs - 1, bytes: quota.bytes - body.length };
+      let seq = await storage.swap({ ...write, maxUsage: roomy, maxRequests: groupRequests.max - 1 });
+      while (seq === null) {
+        await admit(groupId);
         const group = await storage.inspect(groupId, id);
         if (group?.isClosed) throw new Rejection('closed');
         if (group?.blob?.tag === tag) return { seq: group.blob.seq, tag };
         if ((group?.blob?.tag ?? null) !== expectedTag) throw new Rejection('stale');
         if (!group) await create(groupId, request);
-        else if (fits(group, body.length)) maxUsage = group.usage;
-        else throw new Rejection('quota');
+        else if (!fits(group, body.length)) throw new Rejection('quota');
+        const { blobs, bytes } = group?.usage ?? roomy;
+        const maxUsage = { blobs: Math.max(blobs, roomy.blobs), bytes: Math.max(bytes, roomy.bytes) };
+        seq = await storage.swap({ ...write, maxUsage, maxRequests: groupRequests.max });
       }
+      return { seq, tag };
     },
 
     async changes(groupId, since) {
-      requireWithin(groupRequests, await storage.count(meterOf(groupId), 1));
+      await admit(groupId);
       const page = await storage.readPage(groupId, since, limits.page);
       if (!page) return { items: [], next: 0, more: false, digest: EMPTY_DIGEST };
       if (page.isClosed) throw new Rejection('closed');
