@@ -5,7 +5,7 @@ import { listedRides } from './support/history';
 import { endRide, saveRide, startIndoorRide } from './support/ride';
 import { deleteRoute, importRoute, previewRoute, routeCard } from './support/routes';
 import {
-  test as base,
+  test,
   confirmLink,
   groupSwitches,
   heading,
@@ -17,18 +17,18 @@ import {
 } from './support/sync';
 import { button, expect, expectAccessible, onboard, openTab, passTime, stat } from './support/test';
 
-const test = base.extend({
-  async realServer({}, run) {
-    const database = await createScratchDatabase();
-    try {
-      const server = await startServerProcess({ DATABASE_URL: database.url });
-      await run({ ...server, dump: database.dump });
-      await server.stop();
-    } finally {
-      await database.drop();
-    }
-  },
+const cleanups = [];
+test.afterEach(async () => {
+  for (const cleanup of cleanups.splice(0).reverse()) await cleanup();
 });
+
+async function startRealServer() {
+  const database = await createScratchDatabase();
+  cleanups.push(database.drop);
+  const server = await startServerProcess({ DATABASE_URL: database.url });
+  cleanups.push(server.stop);
+  return { ...server, dump: database.dump };
+}
 
 // The browser logs every request that fails, and these tests make some fail.
 test.use({ allowedErrors: /^Failed to load resource/ });
@@ -53,9 +53,9 @@ const setAirplaneMode = (page, isOn) =>
 test('two browsers on the real server share a ride and offline edits, and its database can read none of it', async ({
   page: phone,
   otherPage: desktop,
-  realServer,
 }) => {
   test.slow();
+  const realServer = await startRealServer();
   const both = [phone, desktop];
   const start = { lat: 46.558123, lon: 8.561987, elevationM: 2100 };
   await Promise.all(both.map((page) => onboard(page)));
