@@ -2,6 +2,7 @@ export const sync = {
   title: 'Devices',
   showCode: 'Show a code',
   enterCode: 'Enter a code',
+  fromOnboarding: 'I have Cobblewatt on another device',
 
   intro: {
     title: 'Your rides on every device',
