@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EventRow } from '../../components/events/EventRow';
+import { EventList } from '../../components/events/EventRow';
 import { MonthGrid } from '../../components/events/MonthGrid';
 import { Button, Card, Columns, EmptyState, Loaded, Screen } from '../../components/ui';
 import type { SeasonEvent } from '../../src/domain/records/season';
@@ -14,9 +14,7 @@ export default function EventsScreen({ navigation }: ScreenProps<'Events'>): Rea
   const list = (title: string, events: SeasonEvent[]): ReactNode =>
     events.length > 0 && (
       <Card title={title}>
-        {events.map((event) => (
-          <EventRow key={event.id} event={event} today={today} />
-        ))}
+        <EventList events={events} today={today} />
       </Card>
     );
   return (

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { SeasonEvent } from '../../src/domain/records/season';
 import { useFormat } from '../../src/hooks/usePreferences';
 import { daysBetween, type LocalDate } from '../../src/utils/localDate';
 import type { Look } from '../today/sessionLook';
-import { Icon, IconTile, Pill, Row, Stack, Text, Touchable } from '../ui';
+import { Divider, Icon, IconTile, Pill, Row, Stack, Text, Touchable } from '../ui';
 
 export const EVENT_LOOKS: Record<SeasonEvent['kind'], Look> = {
   race: { icon: 'flag', tone: 'plan' },
@@ -56,4 +56,19 @@ export function EventRow({ event, today }: { event: SeasonEvent; today: LocalDat
       </Row>
     </Touchable>
   );
+}
+
+export function EventList({
+  events,
+  today,
+}: {
+  events: readonly SeasonEvent[];
+  today: LocalDate;
+}): ReactNode {
+  return events.map((event, index) => (
+    <Fragment key={event.id}>
+      {index > 0 && <Divider />}
+      <EventRow event={event} today={today} />
+    </Fragment>
+  ));
 }

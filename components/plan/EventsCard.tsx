@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Outlook } from '../../src/domain/coach/outlook';
-import { EventRow } from '../events/EventRow';
+import { EventList } from '../events/EventRow';
 import { Button, Card, Stack, Text } from '../ui';
 
 export function EventsCard({ outlook: { events, date } }: { outlook: Outlook }): ReactNode {
@@ -11,9 +11,7 @@ export function EventsCard({ outlook: { events, date } }: { outlook: Outlook }):
   return (
     <Card icon="trophy" tone="plan" title={t('events.title')}>
       {events.length === 0 && <Text tone="muted">{t('events.emptyBody')}</Text>}
-      {events.map((event) => (
-        <EventRow key={event.id} event={event} today={date} />
-      ))}
+      <EventList events={events} today={date} />
       <Stack gap="sm">
         <Button icon="add" title={t('events.add')} onPress={() => navigation.navigate('EventEditor')} />
         <Button

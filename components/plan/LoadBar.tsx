@@ -7,7 +7,7 @@ const EMPTY_HEIGHT = 3;
 
 export const loadColors = (palette: Palette): Record<'done' | 'planned' | 'trip', string> => ({
   done: palette.primary,
-  planned: tint(palette.primary, 0.35),
+  planned: tint(palette.primary, 0.45),
   trip: tint(palette.route, 0.6),
 });
 

@@ -42,27 +42,25 @@ export function SectionCard({
   return (
     <Card icon="cut" tone="route" title={t('rehearsal.sectionTitle')} subtitle={t('rehearsal.sectionBody')}>
       <ElevationProfile course={course} selection={lengthM < totalM ? section : null} onScrub={drag} />
-      <Row gap="xs">
-        {(['fromM', 'toM'] as const).map((end) => (
-          <Row key={end} gap="none" grow>
-            <Stack grow>
-              <StatTile size="strong" label={t(`rehearsal.ends.${end}`)} {...format.distance(section[end])} />
-            </Stack>
-            <IconButton
-              icon="remove-circle-outline"
-              tone="primary"
-              label={t(`rehearsal.earlier.${end}`)}
-              onPress={() => nudge(end, -1)}
-            />
-            <IconButton
-              icon="add-circle-outline"
-              tone="primary"
-              label={t(`rehearsal.later.${end}`)}
-              onPress={() => nudge(end, 1)}
-            />
-          </Row>
-        ))}
-      </Row>
+      {(['fromM', 'toM'] as const).map((end) => (
+        <Row key={end} gap="xs">
+          <Stack grow>
+            <StatTile size="title" label={t(`rehearsal.ends.${end}`)} {...format.distance(section[end])} />
+          </Stack>
+          <IconButton
+            icon="remove-circle-outline"
+            tone="primary"
+            label={t(`rehearsal.earlier.${end}`)}
+            onPress={() => nudge(end, -1)}
+          />
+          <IconButton
+            icon="add-circle-outline"
+            tone="primary"
+            label={t(`rehearsal.later.${end}`)}
+            onPress={() => nudge(end, 1)}
+          />
+        </Row>
+      ))}
       <Button
         icon="play"
         title={t('rehearsal.rideSection', { distance: format.distance(lengthM).text })}

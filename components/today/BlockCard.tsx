@@ -43,10 +43,16 @@ function Progress({
   );
 }
 
-export function BlockCard({ briefing: { activeBlock, nextWeakness } }: { briefing: Briefing }): ReactNode {
+export function BlockCard({
+  briefing: { activeBlock, nextWeakness, week },
+}: {
+  briefing: Briefing;
+}): ReactNode {
   const { t } = useTranslation();
   const [isChanging, setChanging] = useState(false);
-  const stage = activeBlock?.position ? t('blocks.week', activeBlock.position) : t('blocks.waiting');
+  const stage = activeBlock?.position
+    ? t('blocks.week', activeBlock.position)
+    : t(week.type === 'build' ? 'blocks.leadIn' : 'blocks.waiting');
   return (
     <Card
       icon="layers"

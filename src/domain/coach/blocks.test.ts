@@ -69,3 +69,12 @@ test('devices that first open on different days of a cycle make the same block',
   const later = { ...coachedDays(nextCycle, 10).records, blocks: nextCycle.blocks };
   expect(briefingOf(later).activeBlock.block.id).toBe(briefingOf(nextCycle).activeBlock.block.id);
 });
+
+test('without short bests an anaerobic block tests once, then takes the nearest band in its turn', () => {
+  const rider = { ...cycleStart.rider, curve: new Array(38).fill(240) };
+  const { days } = coachedDays({ ...cycleStart, rider, weakness: 'anaerobic' }, 14);
+  const kinds = days
+    .map(({ briefing }) => briefing.session.kind)
+    .filter((kind) => !/rest|endurance/.test(kind));
+  expect(kinds).toEqual(['test', 'threshold', 'vo2', 'threshold']);
+});

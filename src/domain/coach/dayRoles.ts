@@ -1,10 +1,10 @@
 import { formOf } from '../metrics/trainingLoad';
 import { daysFrom, weekdayOf, type Day } from './days';
-import { breakBefore, hardDaysBetween, ridesBetween, rodeOn, tssOn } from './diary';
+import { breakBefore, hardDaysBetween, ridesBetween, tssOn } from './diary';
 import { goalRaceBefore, raceNear, raceOn, taperOn, tripOn } from './eventDays';
 import type { Reason } from './reason';
 import type { Situation } from './situation';
-import { restAroundEvents, ridesPerWeek, type WeekPattern } from './weekPattern';
+import { restAroundEvents, ridesPerWeek, trainedOn, type WeekPattern } from './weekPattern';
 
 export const HARD_FROM_FORM = -20;
 const MOST_DAYS_IN_A_ROW = 6;
@@ -122,7 +122,7 @@ export function sketchWeek(
   pattern: WeekPattern,
 ): { rest: Reason | null; rides: RideDay[] } {
   const { day: today, week, diary } = situation;
-  const ridden = daysFrom(today - 6, today - 1).filter((day) => rodeOn(diary, day));
+  const ridden = daysFrom(today - 6, today - 1).filter((day) => trainedOn(situation, day));
   const rest = restReason(situation, pattern, today, ridden);
   for (const day of daysFrom(today, week.monday + 6)) {
     if (!restReason(situation, pattern, day, ridden)) ridden.push(day);
@@ -130,7 +130,7 @@ export function sketchWeek(
 
   const days = ridden.filter((day) => day >= today);
   const { longDay } = pattern;
-  const missedLong = longDay !== null && longDay < today && !rodeOn(diary, longDay);
+  const missedLong = longDay !== null && longDay < today && !trainedOn(situation, longDay);
   const hardDays = hardDaysBetween(diary, today - 6, today - 1);
   const rides = days.flatMap((day) => {
     if (week.dayShares[weekdayOf(day)] === 0) return [];

@@ -53,7 +53,8 @@ export function intervalsIn(
 function isBlocksTurn({ diary, block, focus, day }: Situation): boolean {
   if (hardBandOf(focus) === hardBandOf(block.weakness)) return true;
   const last = ridesBetween(diary, block.start, day - 1).findLast(({ effort }) => effort === 'hard');
-  if (last?.purpose && last.purpose !== 'custom') return last.purpose !== hardBandOf(block.weakness);
+  if (last?.purpose === hardBandOf(focus)) return true;
+  if (last?.purpose === hardBandOf(block.weakness)) return false;
   return hardDaysBetween(diary, block.start, day - 1).length % 2 === 0;
 }
 

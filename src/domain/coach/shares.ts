@@ -5,7 +5,7 @@ import { secondsBetween, tssOn } from './diary';
 import { isGoalRace } from './eventDays';
 import type { Reason } from './reason';
 import type { Situation } from './situation';
-import { SHORTEST_RIDE_MIN, TSS_PER_HOUR } from './trainingTime';
+import { SHORTEST_RIDE_MIN, TSS_PER_HOUR, WARM_UP_COST_S } from './trainingTime';
 import { patternOf, steadyRideTss, type WeekPattern } from './weekPattern';
 import { isOrdinaryBuild, type Week } from './weeks';
 
@@ -31,6 +31,8 @@ interface Slot extends RideDay {
   limitS: number;
   tssPerS: number;
   mostTss: number;
+  /** What it will score if it is given `mostTss`. */
+  fullTss: number;
 }
 
 /** What a race is assumed to cost. */
@@ -46,7 +48,8 @@ function slotOf(situation: Situation, ride: RideDay): Slot {
   const lightTss = ROLE_WEIGHTS[role] * steadyRideTss(week) * (dayShare < 1 ? 0.9 : 1.15);
   const cappedTss = week.type === 'build' ? MOST_OF_BASE_IN_A_RIDE * week.base : lightTss;
   const mostTss = role === 'race' ? raceTss(week) : Math.min(limitS * tssPerS, cappedTss);
-  return { ...ride, weight: ROLE_WEIGHTS[role] * dayShare, limitS, tssPerS, mostTss };
+  const fullTss = role === 'race' ? mostTss : Math.min(mostTss, (limitS - WARM_UP_COST_S) * tssPerS);
+  return { ...ride, weight: ROLE_WEIGHTS[role] * dayShare, limitS, tssPerS, mostTss, fullTss };
 }
 
 /** The TSS for a weight of 1. What a full day cannot take flows to the others. */
@@ -55,9 +58,9 @@ function tssPerWeight(slots: readonly Slot[], budgetTss: number): number {
   let leftTss = budgetTss;
   while (open.length > 0) {
     const unit = leftTss / sum(open.map(({ weight }) => weight));
-    const full = open.filter(({ weight, mostTss }) => weight * unit > mostTss);
+    const full = open.filter(({ weight, fullTss }) => weight * unit > fullTss);
     if (full.length === 0) return unit;
-    leftTss -= sum(full.map(({ mostTss }) => mostTss));
+    leftTss -= sum(full.map(({ fullTss }) => fullTss));
     open = open.filter((slot) => !full.includes(slot));
   }
   return Infinity;

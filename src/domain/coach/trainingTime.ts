@@ -9,7 +9,8 @@ export const MIN_RIDING_DAYS = 2;
 export const LONGEST_RIDE_S = 7 * 3600;
 const MIN_ESTIMATED_HOURS = 3;
 const UNLIMITED_DAY_MIN = 300;
-const WARM_UP_COST_S = 240;
+/** A ride scores about as if it were this much shorter, since it warms up and cools down. */
+export const WARM_UP_COST_S = 240;
 const ROOM_TO_GROW = 1.2;
 const LONGEST_TO_OTHERS = 4 / 3;
 
@@ -60,7 +61,7 @@ export function trainingTimeOf(
   // One day in seven is always rest.
   const ridingDaysS = [...dayLimitsS].sort((a, b) => b - a).slice(0, 6);
   const usableHours = Math.min(weeklyHours, sum(ridingDaysS) / 3600);
-  // Warming up takes much of a short ride, and no one ride may be most of its week.
+  // No one ride may be most of its week.
   const [longestS, ...othersS] = ridingDaysS.map((dayS) => Math.max(0, dayS - WARM_UP_COST_S));
   const loadedS = sum(othersS) + Math.min(longestS, LONGEST_TO_OTHERS * sum(othersS));
   return {

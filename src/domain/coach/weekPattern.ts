@@ -1,6 +1,6 @@
 import { clamp, sum } from '../../utils/numbers';
 import { WEEKDAYS, type Day } from './days';
-import { tssOn, type Diary } from './diary';
+import { ridesBetween, tssOn, type Diary } from './diary';
 import { goalRaceBefore, raceOn, taperOn, tripOn } from './eventDays';
 import type { Reason } from './reason';
 import type { Situation } from './situation';
@@ -14,6 +14,7 @@ const SATURDAY = 5;
 const AMPLE_S = 90 * 60;
 const AMPLE_FOR_LONG_S = 240 * 60;
 const SPARE_TIME = 1.05;
+const ERRAND_SHARE = 0.5;
 const NOTABLY_BIGGER = 1.25;
 
 /** The days that suit the rider, if nothing comes between. */
@@ -27,6 +28,16 @@ export const ridesPerWeek = (base: number): number =>
 
 /** A plain endurance ride's part of a normal week. */
 export const steadyRideTss = ({ base }: Week): number => base / (ridesPerWeek(base) + 0.75);
+
+/** Below this, a day's riding is an errand: it adds load, but takes no session's place. */
+const errandTss = (week: Week): number => ERRAND_SHARE * steadyRideTss(week);
+
+export function trainedOn({ diary, week }: Situation, day: Day): boolean {
+  return (
+    tssOn(diary, day) >= errandTss(week) ||
+    ridesBetween(diary, day, day).some(({ completion }) => (completion ?? 0) >= 0.5)
+  );
+}
 
 /** The load that a weekday reached in three of the last four weeks. */
 function usualTssOn(diary: Diary, day: Day): number {
@@ -59,7 +70,7 @@ export function patternOf({ week, diary, time, rider }: Situation): WeekPattern 
     (a, b) =>
       Number(isFixed(b)) - Number(isFixed(a)) ||
       limitS(b, AMPLE_S) - limitS(a, AMPLE_S) ||
-      Math.sign(usual[b]) - Math.sign(usual[a]) ||
+      Number(usual[b] >= errandTss(week)) - Number(usual[a] >= errandTss(week)) ||
       SPACED_WEEKDAYS.indexOf(a) - SPACED_WEEKDAYS.indexOf(b),
   );
   const isLight = dayShares.filter((share) => share === 1).length < 4;

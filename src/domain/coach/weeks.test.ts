@@ -1,6 +1,7 @@
 import {
   A_MONDAY,
   afterOwnDays,
+  asAdvised,
   coachedDays,
   coachRecords,
   eventOn,
@@ -128,4 +129,16 @@ test('the week keeps to the days that the rider usually rides', () => {
   expect(days.map(({ session }) => (session.isLong ? 'L' : session.tss > 0 ? 'r' : '-')).join('')).toBe(
     'r-r-L--',
   );
+});
+
+test('short daily commutes do not crowd out the sessions', () => {
+  const { days } = coachedDays(cycleStart, 7, ({ session }) => asAdvised(session) ?? { tss: 18 });
+  const kindsOf = (week) => week.map(({ briefing }) => briefing.session.kind);
+  expect(kindsOf(days)).toEqual(kindsOf(coachedDays(cycleStart, 7).days));
+});
+
+test.each([0, 1, 2, 3, 4, 5, 6])('a fresh install on weekday %d has a starter plan', (weekday) => {
+  const { weeks } = outlookOf(coachRecords({ today: shiftDate(A_MONDAY, weekday) }));
+  expect(weeks.map(({ type }) => type)).toEqual(['build', 'build', 'build', 'recovery']);
+  expect(weeks[0].plannedTss).toBe(120);
 });

@@ -33,7 +33,15 @@ const OWN_RECOVERY_BELOW = 0.7;
 export type WeekType = 'build' | 'recovery' | 'taper';
 type RecoveryCause = 'cycle' | 'afterBreak' | 'afterRace' | 'afterTrip' | 'beforeTrip';
 export type WeekCause =
-  RecoveryCause | 'taper' | 'trip' | 'calibrating' | 'growing' | 'holding' | 'steppedBack' | 'outOfTime';
+  | RecoveryCause
+  | 'taper'
+  | 'trip'
+  | 'calibrating'
+  | 'fitted'
+  | 'growing'
+  | 'holding'
+  | 'steppedBack'
+  | 'outOfTime';
 
 /** What stays the same from week to week. */
 export interface Season {
@@ -111,6 +119,7 @@ function recoveryCauseOf(monday: Day, footing: Footing, season: Season, diary: D
 function ordinaryCauseOf(monday: Day, base: number, before: Week | null, season: Season): WeekCause {
   if (base >= season.capacityTss) return 'outOfTime';
   if (!before || monday <= calibrationEndOf(season.start)) return 'calibrating';
+  if (monday <= season.coachedSince) return 'fitted';
   if (base < before.base || (before.cause === 'afterBreak' && base < before.peakBase)) return 'steppedBack';
   return base > before.base ? 'growing' : 'holding';
 }
@@ -121,12 +130,12 @@ function openWeek(monday: Day, footing: Footing, before: Week | null, season: Se
   );
   const days = WEEKDAYS.map((weekday) => monday + weekday);
   const tripShares = days.map((day) => tripShareOn(events, day));
-  const recoveryCause = recoveryCauseOf(monday, footing, season, diary);
+  const recoveryCause = recoveryCauseOf(monday, footing, { ...season, events }, diary);
   const type = days.some((day) => taperOn(events, day)) ? 'taper' : recoveryCause ? 'recovery' : 'build';
   const eventCause = type === 'taper' ? 'taper' : (recoveryCause ?? (sum(tripShares) > 0 ? 'trip' : null));
 
   const capacityTss = monday + 6 < season.coachedSince ? Infinity : season.capacityTss;
-  const mayGrow = !eventCause && !isRecoveryDueOnTrip(monday, footing, season.events);
+  const mayGrow = !eventCause && !isRecoveryDueOnTrip(monday, footing, events);
   const base = Math.min(capacityTss, mayGrow ? footing.nextBase : footing.base);
   const tripScale = Math.min(1, TRIP_CAP / sum(tripShares));
   const tripTssByDay = tripShares.map((share) => Math.floor(base * share * tripScale));

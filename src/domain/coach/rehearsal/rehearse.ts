@@ -71,6 +71,20 @@ function wattsOn({ climb, gradePct, surface }: Stretch, flatW: number): number {
   return pedalled * (climb?.watts ?? flatW * (isRough(surface) ? ROUGH_PUSH : 1));
 }
 
+function paceOver(
+  sector: PacedSector,
+  segments: readonly Segment[],
+  bySegment: readonly Stretch[],
+): Pick<PacedSector, 'watts' | 'durationS'> {
+  let [durationS, workJ] = [0, 0];
+  for (let index = sector.first; index <= sector.last; index++) {
+    const seconds = (segments[index].endM - segments[index].startM) / bySegment[index].speedMs;
+    durationS += seconds;
+    workJ += seconds * bySegment[index].watts;
+  }
+  return { durationS, watts: sector.kind === 'climb' ? sector.watts : workJ / durationS };
+}
+
 /**
  * A solo ride in still air: harder uphill and on rough ground, easier downhill. The time decides the power
  * that can be held and the power decides the time, so a few passes settle both.
@@ -87,10 +101,9 @@ export function rehearse(segments: readonly Segment[], rider: WorkoutRider): Reh
   for (let pass = 0; pass < PASSES; pass++) {
     const raceW = RACE_SHARE * bestWattsFor(finishS, rider);
     flatW = Math.min(raceW, (flatW * raceW) / npW);
-    for (const sector of sectors) {
-      const pushedW = flatW * (1 + Math.min(CLIMB_PUSH.most, CLIMB_PUSH.perPct * meanGradePctOf(sector)));
-      const mostW = RACE_SHARE * bestWattsFor(sector.durationS, rider);
-      sector.watts = sector.kind === 'climb' ? Math.min(pushedW, mostW) : flatW * ROUGH_PUSH;
+    for (const climb of climbs) {
+      const pushedW = flatW * (1 + Math.min(CLIMB_PUSH.most, CLIMB_PUSH.perPct * meanGradePctOf(climb)));
+      climb.watts = Math.min(pushedW, RACE_SHARE * bestWattsFor(climb.durationS, rider));
     }
     for (const stretch of stretches) {
       const { gradePct, surface } = stretch;
@@ -100,11 +113,7 @@ export function rehearse(segments: readonly Segment[], rider: WorkoutRider): Reh
         steadySpeed(stretch.watts, { massKg, gradePct, surface }),
       );
     }
-    for (const sector of sectors) {
-      sector.durationS = 0;
-      for (let index = sector.first; index <= sector.last; index++)
-        sector.durationS += (segments[index].endM - segments[index].startM) / bySegment[index].speedMs;
-    }
+    for (const sector of sectors) Object.assign(sector, paceOver(sector, segments, bySegment));
     finishS = sum(stretches.map(secondsOn));
     npW = (sum(stretches.map((stretch) => stretch.watts ** 4 * secondsOn(stretch))) / finishS) ** 0.25;
   }

@@ -1,6 +1,6 @@
 export const plan = {
   weeksTitle: 'Four-week outlook',
-  weeksSubtitle: 'Planned TSS. It changes after every ride.',
+  weeksSubtitle: 'Planned TSS',
   weekLabel: 'Week of {{date}}, {{type}}, {{planned}} TSS planned, {{done}} done',
   weekTitles: { current: 'This week', next: 'Next week', later: 'Week of {{date}}' },
   types: { build: 'Build', recovery: 'Recovery', taper: 'Taper' },
@@ -11,6 +11,7 @@ export const plan = {
   notRidden: 'No ride',
   causes: {
     calibrating: 'A first guess, while the coach learns your normal week.',
+    fitted: 'The load is set from your recent riding.',
     growing: 'You are keeping up with the plan, so the load rises a little.',
     holding: 'The load holds until you ride a whole week of it.',
     steppedBack: 'Recent weeks were lighter than planned, so the load steps back.',

@@ -34,9 +34,9 @@ export const today = {
     unplanned: 'The coach has planned your next days from this ride.',
     onRestDay: 'You rode on a rest day, so the rest of the week adapts.',
     begun: 'Today’s session is still there if you want it.',
-    under: 'That is less than planned. The week makes up what it safely can.',
+    under: 'That is less load than planned. The week makes up what it safely can.',
     onPlan: 'That is just what today asked for.',
-    over: 'That is more than planned, so the next days ease off.',
+    over: 'That is more load than planned, so the next days ease off.',
   },
   completed: '{{percent}} completed',
   tomorrow: 'Tomorrow: {{title}}',
@@ -59,6 +59,7 @@ export const today = {
 export const blocks = {
   title: 'Progression Block',
   week: 'Week {{week}} of {{of}}',
+  leadIn: 'Lead-in week',
   waiting: 'Starts after recovery',
   next: 'The next block starts with your next build week, most likely on {{band}}.',
   why: {
