@@ -29,7 +29,7 @@ function WorkoutSection({
     <>
       <Row wrap style={styles.figures}>
         <StatTile size="title" label={t('figures.duration')} value={format.duration(session.durationS)} />
-        <StatTile size="title" term="tss" label={t('today.targetTss')} value={format.number(session.tss)} />
+        <StatTile size="title" term="tss" value={format.number(session.tss)} />
         <StatTile
           size="title"
           label={t(`today.targets.${rider.guidance}`)}

@@ -7,7 +7,7 @@ export const reasons = {
   cutToFit: 'You have {{duration}} today, so the session is cut to fit.',
   broughtForward: 'You have {{duration}} today, so one of this week’s rides moves here.',
 
-  raceDay: '{{event}} is today, so warm up well and save the rest for the race.',
+  raceDay: '{{event}} is today, so a good warm-up is all the training that you need.',
   tripDay: 'You are on {{event}}, so ride at a pace that you can repeat for all {{count}} days.',
   tripDay_one: '{{event}} is today, so ride long and steady.',
   raceRest: '{{event}} is in two days, so rest now and open the legs tomorrow.',

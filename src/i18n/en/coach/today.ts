@@ -14,7 +14,6 @@ export const today = {
   restDay: 'Rest day',
   recoveryDay: 'Recovery day',
   longRide: 'Long endurance ride',
-  targetTss: 'Target TSS',
   targets: { power: 'Power band', heart_rate: 'Heart rate', effort: 'Effort' },
   showSteps: 'Show the steps of {{name}}',
   swap: 'Swap',
