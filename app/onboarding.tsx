@@ -1,10 +1,11 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RestoreControls } from '../components/backup/RestoreControls';
+import { LinkSheet } from '../components/devices/LinkSheet';
 import { RiderFields } from '../components/rider/RiderFields';
 import { UnitsControl } from '../components/rider/UnitsControl';
 import { Wordmark } from '../components/rider/Wordmark';
-import { Button, Card, EmptyState, ProgressBar, Screen } from '../components/ui';
+import { Button, Card, EmptyState, ProgressBar, Screen, Stack } from '../components/ui';
 import { useRestore } from '../src/hooks/backup/useRestore';
 import { useOnboarding } from '../src/hooks/rider/useOnboarding';
 import { useDevice } from '../src/hooks/useDevice';
@@ -19,6 +20,7 @@ export default function OnboardingScreen(): ReactNode {
   const { form, step, stepNumber, stepCount, advance } = useOnboarding();
   const restore = useRestore();
   const { hasFiles } = useDevice();
+  const [isLinking, setLinking] = useState(false);
   const continueButton = (
     <Button
       title={t('common.continue')}
@@ -56,7 +58,18 @@ export default function OnboardingScreen(): ReactNode {
           />
         </EmptyState>
       )}
-      {step === 'rider' && hasFiles && <RestoreControls restore={restore} variant="neutral" />}
+      {step === 'rider' && (
+        <Stack gap="sm">
+          <Button
+            variant="neutral"
+            icon="link"
+            title={t('sync.fromOnboarding')}
+            onPress={() => setLinking(true)}
+          />
+          {hasFiles && <RestoreControls restore={restore} variant="neutral" />}
+        </Stack>
+      )}
+      {isLinking && <LinkSheet as="joiner" onClose={() => setLinking(false)} />}
     </Screen>
   );
 }
