@@ -1,8 +1,11 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { renderApp } from '../../dev/testing/renderApp';
 import { startTestDevice } from '../../dev/testing/testDevice';
 
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+async function press(name) {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
+}
 
 test('a rider who skipped the permission pairs a trainer from the settings and sees its power', async () => {
   const device = await startTestDevice();

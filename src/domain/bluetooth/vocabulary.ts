@@ -10,13 +10,6 @@ export type Figure = (typeof FIGURES)[number];
 /** Null where no source has a fresh value. */
 export type SensorReadings = Record<Figure, number | null>;
 
-export const NO_READINGS: SensorReadings = {
-  powerW: null,
-  cadenceRpm: null,
-  heartRateBpm: null,
-  wheelSpeedMs: null,
-};
-
 /** `idle` is paired but not in use. `lost` was connected, and is being retried. */
 export type LinkState = 'idle' | 'connecting' | 'connected' | 'lost';
 
