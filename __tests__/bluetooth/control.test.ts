@@ -190,6 +190,16 @@ test('a NEO shakes by surface and setting, and is still on tarmac, in ERG and at
   );
 });
 
+test('a KICKR that misses the command to leave ERG is sent it again', async () => {
+  const { aim, pass, simulator, brake } = await onTheBench({ model: 'kickr' });
+  await aim(erg(300));
+  simulator.hardware.setState({ fault: 'ignored' });
+  await aim(road(0, 'dirt'), 1);
+  simulator.hardware.setState({ fault: 'none' });
+  await pass(5);
+  expect(brake()).toMatchObject({ ergW: null, crr: 0.01 });
+});
+
 test('a KICKR is told the rider’s current weight', async () => {
   const { aim, pass, device, words } = await onTheBench({ model: 'kickr' });
   await device.app.rider.edit({ weightKg: 61.5 });

@@ -118,7 +118,8 @@ const EXPECTATIONS = {
 
   async unansweredSimMode(bench) {
     await followsTheRoad(bench);
-    await bench.aim(road(2, 'dirt'));
+    expect(await seenOver(bench, 10, () => bench.trainer.status().problem)).toEqual([null]);
+    await bench.aim(road(2, 'dirt'), 0.5);
     expect(bench.brake()).toMatchObject({ gradePct: 2, crr: 0.01 });
   },
 

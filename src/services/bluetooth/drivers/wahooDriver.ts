@@ -17,7 +17,9 @@ export function createWahooDriver(session: Session, rig: Rig): Driver {
   const procedure = proceduresOn(session, CHARACTERISTICS.wahooControl, decodeWahooResponse);
   /** Null while the trainer may be out of simulation mode. */
   let simulatedCrr: number | null = null;
-  let modeLimitMs: number | undefined;
+  let silentEntries = 0;
+  /** A SNAP enters simulation without ever answering. One silence alone may be a lost command. */
+  const entersSilently = (): boolean => silentEntries > 1;
 
   async function send(command: WahooCommand, limitMs?: number): Promise<Outcome> {
     const reply = await procedure(encodeWahoo(command), limitMs);
@@ -26,14 +28,16 @@ export function createWahooDriver(session: Session, rig: Rig): Driver {
   }
 
   async function simulate(gradePct: number, crr: number): Promise<Outcome> {
-    if (crr !== simulatedCrr) {
-      const totalKg = rig.riderKg() + BIKE_MASS_KG;
-      const outcome = await send({ op: 'simMode', totalKg, crr, cwKgM: WIND_RESISTANCE }, modeLimitMs);
-      if (outcome === 'refused') return outcome;
-      // A SNAP obeys this without ever answering.
-      if (outcome === 'unanswered') modeLimitMs = BRIEF_LIMIT_MS;
-    }
-    return send({ op: 'grade', gradePct });
+    if (crr === simulatedCrr) return send({ op: 'grade', gradePct });
+    const entered = await send(
+      { op: 'simMode', totalKg: rig.riderKg() + BIKE_MASS_KG, crr, cwKgM: WIND_RESISTANCE },
+      entersSilently() ? BRIEF_LIMIT_MS : undefined,
+    );
+    if (entered === 'refused') return entered;
+    const graded = await send({ op: 'grade', gradePct });
+    if (graded !== 'done') return graded;
+    silentEntries = entered === 'done' ? 0 : silentEntries + 1;
+    return entersSilently() ? 'done' : entered;
   }
 
   return {
