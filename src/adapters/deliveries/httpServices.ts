@@ -28,10 +28,7 @@ const surfacesSchema = z
   .array(z.object({ start_m: z.number(), end_m: z.number(), surface: z.enum(SURFACES).catch('unknown') }))
   .nullish()
   .transform((spans) =>
-    (spans ?? [])
-      .map((span) => ({ startM: span.start_m, endM: span.end_m, surface: span.surface }))
-      .filter(({ startM, endM }) => endM > startM)
-      .sort((one, other) => one.startM - other.startM),
+    (spans ?? []).map((span) => ({ startM: span.start_m, endM: span.end_m, surface: span.surface })),
   );
 
 const figure = z.number().nullable().catch(null);

@@ -3,6 +3,9 @@ import { MAX_REAL_POWER_W } from '../metrics/power';
 import type { Ride } from '../records/ride';
 import { readingAt, type Channel, type Samples } from '../samples';
 
+/** Both stores demand an accuracy, which samples do not keep. This is typical of the filtered track. */
+export const ROUTE_ACCURACY_M = 10;
+
 const AVERAGE_OVER_S = 5;
 const MAX_ROUTE_POINTS = 10_000;
 // Muscles turn about 24% of what they burn into work, so a kilojoule at the pedals costs about a kilocalorie.

@@ -39,7 +39,7 @@ export interface Standing {
   remedy: Remedy | null;
 }
 
-const UNBLOCKED_BY = {
+export const UNBLOCKED_BY = {
   absent: null,
   disconnected: 'connect',
   needsSignIn: 'signIn',

@@ -118,6 +118,7 @@ export const serviceRoutes = {
   backToRoutes: 'Back to Routes',
   connectTitle: 'Bring your routes from {{name}}',
   connectBody: 'Sign in to pick from the routes that you planned there, with their surfaces.',
+  expiredBody: 'Your sign-in has expired. Sign in again to see your routes.',
   emptyTitle: 'No routes at {{name}}',
   emptyBody: 'Plan a route there, then look again.',
   refresh: 'Look again',
@@ -132,7 +133,8 @@ export const serviceRoutes = {
   importing: 'Importing routes',
   added_one: '{{count}} route imported',
   added_other: '{{count}} routes imported',
-  refused: '{{name}} was not imported',
+  refused_one: '{{name}} was not imported',
+  refused_other: '{{count}} routes were not imported, among them {{name}}',
 } as const;
 
 export const entitlements = {

@@ -2,6 +2,7 @@ export const privacy = {
   headline: 'Your rides stay with you',
   summary:
     'Cobblewatt has no account, no analytics, no crash reports and no ads. The developer collects nothing about you. Data leaves this device only in the ways below.',
+  manage: 'Manage',
   when: 'When',
   what: 'What',
   control: 'Your control',
