@@ -94,7 +94,7 @@ export function withRide(records: CoachRecords, outing: Outing): CoachRecords {
 }
 
 /** The next morning's records, after a day with that ride or none. */
-export function afterDay(morning: CoachRecords, outing: Outing | null): CoachRecords {
+function afterDay(morning: CoachRecords, outing: Outing | null): CoachRecords {
   const { today, rides, dailyLoad, ...rest } = outing ? withRide(morning, outing) : morning;
   const oldest = shiftDate(today, 1 - RECENT_RIDE_DAYS);
   return {
