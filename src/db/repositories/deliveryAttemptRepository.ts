@@ -34,6 +34,7 @@ export const deliveryAttemptRepository = {
   /** Also clears up after deliveries that another device settled. */
   dropSettled: (tx: Transaction): Promise<void> =>
     tx.run(
-      "DELETE FROM delivery_attempts WHERE id NOT IN (SELECT id FROM deliveries WHERE status = 'pending')",
+      `DELETE FROM delivery_attempts
+       WHERE (SELECT status FROM deliveries WHERE deliveries.id = delivery_attempts.id) IS NOT 'pending'`,
     ),
 };
