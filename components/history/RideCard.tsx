@@ -4,6 +4,7 @@ import type { ListedRide } from '../../src/domain/history/listing';
 import { themedStyles } from '../../src/hooks/usePalette';
 import { useFormat } from '../../src/hooks/usePreferences';
 import { SPACE, tint } from '../../src/theme';
+import { DeliveryBadge } from '../deliveries/DeliveryBadge';
 import { Card, Divider, Icon, Pill, Row, Stack, StatGrid, StatTile, Text, Thumbnail } from '../ui';
 
 interface RideCardProps {
@@ -53,6 +54,7 @@ export const RideCard = memo(function RideCard({ ride, isShown, onOpen }: RideCa
             <Pill icon="copy" tone="warning" title={t('history.copy')} />
           </Row>
         )}
+        <DeliveryBadge rideId={ride.id} />
       </Card>
     </Stack>
   );

@@ -10,6 +10,7 @@ import { clamp } from '../../src/utils/numbers';
 import { Chart } from '../charts/Chart';
 
 const BAR_SHARE = 0.68;
+const BARS_PER_TICK = { week: 3, month: 4, year: 1 };
 const EMPTY_BAR_PX = 2;
 // With less, the axis would need fractions.
 const LOWEST_TOP = 3;
@@ -37,7 +38,6 @@ export function TotalsChart({ label, period, bars, total, chosen, onChoose }: To
   );
   const nameOf = ({ from }: PeriodTotals): string =>
     period === 'year' ? from.slice(0, 4) : format.date(from, period === 'week' ? 'day' : 'shortMonth');
-  const barsPerTick = period === 'year' ? 1 : 3;
   return (
     <Chart
       label={label}
@@ -45,7 +45,7 @@ export function TotalsChart({ label, period, bars, total, chosen, onChoose }: To
       x={{
         from: -0.5,
         to: bars.length - 0.5,
-        ticks: bars.map((_, index) => index).filter((index) => (index + 1) % barsPerTick === 0),
+        ticks: bars.map((_, index) => index).filter((index) => (index + 1) % BARS_PER_TICK[period] === 0),
         label: (index) => nameOf(bars[index]),
       }}
       y={{ from: 0, to: Math.max(LOWEST_TOP, ...heights), label: format.number }}

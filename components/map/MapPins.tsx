@@ -33,7 +33,8 @@ export function FinishPin({ at, fliesLeft }: { at: ScreenPoint; fliesLeft: boole
 /** In the chase view it lies on the road, which is as wide as a share of the map's height. */
 export function RiderPin({ at, chaseHeight }: { at: RiderMark; chaseHeight: number | null }): ReactNode {
   const { onFill, primary, text } = usePalette();
-  const stretch = chaseHeight === null ? '1' : `${chaseHeight / 200} ${chaseHeight / 275}`;
+  const across = Math.max(1.2, (chaseHeight ?? 0) / 200);
+  const stretch = chaseHeight === null ? '1' : `${across} ${0.75 * across}`;
   return (
     <G testID="map-rider" transform={`${placed(at)} scale(${stretch})`}>
       <Circle r={RIDER_RADIUS + 7} fill={text} fillOpacity={0.14} />

@@ -13,7 +13,7 @@ import { CursorStepper } from '../charts/CursorStepper';
 import { ChartCursor, LineSeries, type ChartPoint } from '../charts/Series';
 import { Card, Icon, Row, SegmentedControl, Stack, StatGrid, StatTile, Touchable } from '../ui';
 
-const TICKS_S = [1, 5, 60, 300, 1200, 3600, 14_400];
+const TICKS_S = [1, 10, 60, 300, 1800, 10_800];
 const FIRST_SHOWN = CURVE_DURATIONS_S.indexOf(300);
 /** On the log axis, each duration is the nearest from here to the next of these. */
 const NEAREST_FROM_S = CURVE_DURATIONS_S.map((seconds, index) =>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Samples } from '../../src/domain/samples';
 import { useRideDetail, type RideDetailModel } from '../../src/hooks/history/useRideDetail';
 import type { RideDetail } from '../../src/services/history/historyService';
+import { DeliveryStatusCard } from '../deliveries/DeliveryStatusCard';
 import { LapsCard } from '../rideReport/LapsCard';
 import { RideMetricsCard } from '../rideReport/RideMetricsCard';
 import { ZoneDistributionCard } from '../rideReport/ZoneDistributionCard';
@@ -52,6 +53,7 @@ function RideCards({
       <ZoneDistributionCard ride={ride} />
       <IntervalsCard ride={ride} samples={samples} />
       <LapsCard ride={ride} samples={samples} onChange={(laps) => edit.run({ laps })} />
+      <DeliveryStatusCard rideId={ride.id} />
       <RideActions ride={ride} samples={samples} remove={remove} onDeleted={onLeave} />
     </>
   );

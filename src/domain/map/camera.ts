@@ -5,7 +5,7 @@ import { eastOf, metresPerUnitAt, RADIANS, type Place } from './mercator';
 import { heightAlong, placeAt, type TrailView } from './trail';
 
 const FLAT = { anchor: 0.5, headingDeg: 0, pitchDeg: 0, lift: 0, floorM: 0 };
-const FOLLOW_METRES_ACROSS = 900;
+const FOLLOW = { metresAcross: 900, maxMetresPerPx: 3 };
 const CHASE = { anchor: 0.68, pitchDeg: 67, metresAcross: 260, exaggeration: 2, clearance: 0.1 };
 const CHASE_LOOKS_AT_M = [-80, 100, 200, 300, 450, 600];
 const OVERVIEW = { pitchDeg: 54, reliefShare: 0.24, fullReliefM: 160, minMetresAcross: 300 };
@@ -43,7 +43,10 @@ export function followCamera(content: MapContent, size: Size, isTilted: boolean)
   if (!focus) return null;
   const unitsPerMetre = 1 / metresPerUnitAt(focus.y);
   if (!isTilted) {
-    const metresPerPx = FOLLOW_METRES_ACROSS / Math.min(size.width, size.height);
+    const metresPerPx = Math.min(
+      FOLLOW.maxMetresPerPx,
+      FOLLOW.metresAcross / Math.min(size.width, size.height),
+    );
     return { ...FLAT, focus, unitsPerPx: metresPerPx * unitsPerMetre };
   }
   const { course, progressM, marker } = content;

@@ -95,7 +95,7 @@ export function useMapGestures({
       live.set(withTiming({ ...zoomedAbout(live.get(), zoom, 0, 0) }, { duration: BUTTON_ZOOM_MS }));
     },
     reset() {
-      live.set({ ...UNADJUSTED });
+      live.set(UNADJUSTED);
       setDrawn(UNADJUSTED);
     },
   };
