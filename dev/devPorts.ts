@@ -1,6 +1,7 @@
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 import { createCoreAdapters } from '../src/adapters/core';
+import { authorizeInBrowser } from '../src/adapters/deliveries/browserSignIn';
 import { createDesktopAdapters } from '../src/adapters/desktop';
 import { createMapsAdapters } from '../src/adapters/maps';
 import { DEVICE_KINDS } from '../src/domain/records/ride';
@@ -9,6 +10,7 @@ import type { CorePorts } from '../src/ports/core';
 import { persistedStoresIn } from '../src/store/persistedStore';
 import { neighbourUrl } from './addresses';
 import { createAdjustableClock, type AdjustableClock } from './core/adjustableClock';
+import { servicesAt } from './deliveries/services';
 import { createStandIns, type Controls } from './standIns';
 
 export const DEVICE_KIND_KEY = 'dev.deviceKind';
@@ -37,7 +39,12 @@ export async function createDevPorts(): Promise<{ ports: Ports; controls: DevCon
   const addresses = { services: neighbourUrl(appPort(), 'services'), sync: neighbourUrl(appPort(), 'sync') };
   const { ports, controls } = await createStandIns({ ...real, clock }, addresses);
   return {
-    ports: { ...createMapsAdapters(ports), ...createDesktopAdapters(ports), ...ports },
+    ports: {
+      ...createMapsAdapters(ports),
+      ...createDesktopAdapters(ports),
+      ...ports,
+      services: servicesAt(addresses.services, ports, authorizeInBrowser),
+    },
     controls: { ...controls, clock },
   };
 }

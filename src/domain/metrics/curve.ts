@@ -17,6 +17,8 @@ export function bestPowers(work: ArrayLike<number>, spreadW: number): number[] {
   const seconds = work.length - 1;
   const curve: number[] = [];
   let bestStart = 0;
+  // Most seconds add far less than `spreadW`, so a longer skip is tried first, and kept if it adds too little.
+  const usualW = Math.min(spreadW, (1.5 * work[seconds]) / seconds);
   for (const duration of CURVE_DURATIONS_S) {
     const lastStart = seconds - duration;
     if (lastStart < 0) break;
@@ -24,12 +26,14 @@ export function bestPowers(work: ArrayLike<number>, spreadW: number): number[] {
     bestStart = Math.min(bestStart, lastStart);
     let best = work[bestStart + duration] - work[bestStart];
     for (let start = 0; spreadW > 0 && start <= lastStart; start++) {
-      const deficit = best - work[start + duration] + work[start];
+      const end = start + duration;
+      const deficit = best - work[end] + work[start];
       if (deficit < 0) {
         best -= deficit;
         bestStart = start;
       } else {
-        start += (deficit / spreadW) | 0;
+        const hoped = (deficit / usualW) | 0;
+        start += work[end + hoped] - work[end] <= deficit ? hoped : (deficit / spreadW) | 0;
       }
     }
     curve.push(Math.round((best / duration) * 100) / 100);
