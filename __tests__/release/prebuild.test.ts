@@ -40,6 +40,9 @@ describe('Android', () => {
       'android:name="com.google.android.geo.API_KEY" android:value="android-map-key"',
     );
     expect(manifest()).toContain('androidx.health.ACTION_SHOW_PERMISSIONS_RATIONALE');
+    expect(readText(ROOT, 'android/app/src/main/java/app/cobblewatt/MainActivity.kt')).toContain(
+      'cobblewatt://privacy',
+    );
     expect(manifest()).toContain('android:allowBackup="false"');
     expect(readText(ROOT, 'android/gradle.properties')).toContain('android.minSdkVersion=26');
   });
