@@ -3,10 +3,17 @@ import { gpxFileOf, road } from '../../dev/routes/roads';
 import { renderApp } from '../../dev/testing/renderApp';
 import { startTestDevice } from '../../dev/testing/testDevice';
 
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
+let device;
+beforeEach(async () => {
+  device = await startTestDevice();
+});
+
+async function press(name) {
+  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
+  await act(() => device.clock.advance(0));
+}
 
 test('an outdoor ride goes from setup through a lap to History', async () => {
-  const device = await startTestDevice();
   renderApp(device);
   await press('Start outdoor');
   fireEvent.press(await screen.findByRole('radio', { name: 'Enduro' }));
@@ -28,7 +35,6 @@ test('an outdoor ride goes from setup through a lap to History', async () => {
 });
 
 test('an indoor ride that was killed is offered at launch, and resumes on its route', async () => {
-  const device = await startTestDevice();
   const route = await device.app.routes.importFile(
     gpxFileOf('Setts', road([{ lengthM: 900, surface: 'cobbles' }])),
   );
@@ -44,7 +50,6 @@ test('an indoor ride that was killed is offered at launch, and resumes on its ro
 });
 
 test('with location denied, Start is disabled and settings are one tap away', async () => {
-  const device = await startTestDevice();
   const openSettings = (device.app.ports.device.openSettings = jest.fn());
   device.controls.recording.permission.store.setState({ state: 'denied' });
   renderApp(device);
