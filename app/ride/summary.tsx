@@ -12,7 +12,7 @@ export default function RideSummaryScreen(): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const { resume } = useRideControls();
-  const { review, edits, edit, isRecovered, save, discard } = useRideSummary();
+  const { review, edits, edit, uploads, isRecovered, save, discard } = useRideSummary();
   const timerS = useLiveRide((ride) => ride?.timerS ?? 0);
   const [isDiscarding, setDiscarding] = useState(false);
   if (!useRideScreen(isDiscarding ? 'Today' : 'History')) return <Screen />;
@@ -35,7 +35,7 @@ export default function RideSummaryScreen(): ReactNode {
     >
       {isRecovered && <Banner title={t('rideSummary.recovered')} detail={t('rideSummary.recoveredBody')} />}
       <Loaded from={review}>
-        {(read) => read && <SummaryCards review={read} edits={edits} onEdit={edit} />}
+        {(read) => read && <SummaryCards review={read} edits={edits} onEdit={edit} uploads={uploads} />}
       </Loaded>
       {isDiscarding && (
         <ConfirmDialog

@@ -2,10 +2,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { hasReadings } from '../../../src/domain/activity/stretches';
+import type { DeliveryChooser } from '../../../src/hooks/deliveries/useDeliveryChoices';
 import { MAX_NAME_LENGTH } from '../../../src/hooks/formFields';
 import type { RideReview } from '../../../src/hooks/ride/useRideSummary';
 import { useFormat } from '../../../src/hooks/usePreferences';
 import type { SummaryEdits } from '../../../src/services/recording/recordingTypes';
+import { DeliveryToggles } from '../../deliveries/DeliveryToggles';
 import { CourseMap } from '../../map/CourseMap';
 import { BikePicker, RideTypePicker } from '../../rider/RidePickers';
 import { LapsCard } from '../../rideReport/LapsCard';
@@ -57,7 +59,10 @@ function NameCard({ review: { ride, defaultName }, edits, onEdit }: SummaryCards
   );
 }
 
-export function SummaryCards(props: SummaryCardsProps): ReactNode {
+export function SummaryCards({
+  uploads,
+  ...props
+}: SummaryCardsProps & { uploads: DeliveryChooser }): ReactNode {
   const { t } = useTranslation();
   const { review, edits, onEdit } = props;
   const { ride, samples } = review;
@@ -74,6 +79,7 @@ export function SummaryCards(props: SummaryCardsProps): ReactNode {
             <RideTypePicker value={type} onChange={(chosen) => onEdit({ type: chosen })} />
             <BikePicker value={bikeId} onChange={(chosen) => onEdit({ bikeId: chosen })} />
           </Card>
+          <DeliveryToggles {...uploads} />
         </>
       }
       second={

@@ -36,5 +36,9 @@ export function useOutdoorSetup(): OutdoorSetup {
 
 export function useLocationAccess(): { hasReceiver: boolean; openSettings?(): unknown } {
   const { location, device } = useApp().ports;
-  return { hasReceiver: location !== undefined && device.kind !== 'tv', openSettings: device.openSettings };
+  const open = useAction(async () => device.openSettings?.());
+  return {
+    hasReceiver: location !== undefined && device.kind !== 'tv',
+    openSettings: device.openSettings && open.run,
+  };
 }

@@ -5,6 +5,7 @@ import type { Samples } from '../../domain/samples';
 import { i18n } from '../../i18n';
 import type { SummaryEdits } from '../../services/recording/recordingTypes';
 import { FITNESS_TABLES } from '../../services/rider/fitnessService';
+import { useDeliveryChoices, type DeliveryChooser } from '../deliveries/useDeliveryChoices';
 import { useLiveRide } from '../recording/useLiveRide';
 import { useAction, type Action } from '../useAction';
 import { useApp } from '../useApp';
@@ -25,6 +26,7 @@ interface RideSummary {
   review: Stored<RideReview | null>;
   edits: SummaryEdits;
   edit(changes: SummaryEdits): void;
+  uploads: DeliveryChooser;
   isRecovered: boolean;
   save: Action;
   discard: Action;
@@ -49,7 +51,8 @@ function restoredEdits(kept: unknown, recordedLaps: RideFacts['laps']): SummaryE
 
 /** Edits are kept with the unsaved ride, so leaving the summary or losing the app loses none of them. */
 export function useRideSummary(): RideSummary {
-  const { recording, notify } = useApp();
+  const { recording, deliveries, notify } = useApp();
+  const uploads = useDeliveryChoices();
   const { rideId, sampleCount, isRecovered } = useLiveRide((ride) => ({
     rideId: ride?.setup.id,
     sampleCount: ride?.sampleCount,
@@ -77,6 +80,7 @@ export function useRideSummary(): RideSummary {
   return {
     review,
     edits,
+    uploads,
     isRecovered,
     edit(changes) {
       const edited = { ...edits, ...changes };
@@ -86,7 +90,10 @@ export function useRideSummary(): RideSummary {
     save: useAction(async () => {
       const draft = recording.draft();
       if (!draft) return;
-      await recording.save({ ...scoredEdits, name: typedName?.trim() || defaultNameOf(draft.facts) });
+      const name = typedName?.trim() || defaultNameOf(draft.facts);
+      await recording.save({ ...scoredEdits, name }, (tx, ride) =>
+        deliveries.enqueue(tx, ride, uploads.choices),
+      );
       notify({ kind: 'success', title: i18n.t('rideSummary.saved') });
     }),
     discard: useAction(recording.discard),
