@@ -8,7 +8,7 @@ export default {
   version: product.version,
   userInterfaceStyle: 'dark',
   platforms: ['ios', 'android', 'web'],
-  web: { output: 'single', favicon: '../assets/images/favicon.png' },
+  web: { output: 'single' },
   // This workspace lists no dependencies of its own, and Expo would take that for the app's list.
   experiments: { autolinkingModuleResolution: false },
 } satisfies ExpoConfig;
