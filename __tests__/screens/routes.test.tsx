@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { rowsOf, tcxRide } from '../../dev/routes/rideFiles';
 import { gpxFileOf, road } from '../../dev/routes/roads';
 import { fileOf } from '../../dev/testing/memoryPorts';
@@ -6,7 +6,10 @@ import { renderApp } from '../../dev/testing/renderApp';
 import { ridden } from '../../dev/testing/ridden';
 import { startTestDevice } from '../../dev/testing/testDevice';
 
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+async function press(name) {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
+}
 
 test('a rider imports a route, previews it and marks its gravel', async () => {
   const device = await startTestDevice();

@@ -7,8 +7,8 @@ import {
   EmptyState,
   ListRow,
   ProgressBar,
+  Row,
   Screen,
-  StatGrid,
   StatTile,
   Text,
 } from '../../components/ui';
@@ -73,11 +73,11 @@ export default function ImportRidesScreen({ navigation }: ScreenProps<'RideImpor
   return (
     <Screen>
       <Card {...PHASE_LOOKS[phase]} title={t(`rideFiles.phases.${phase}`)}>
-        <StatGrid>
+        <Row wrap gap="xl">
           {(['added', 'alreadyThere', 'skipped'] as const).map((kind) => (
             <StatTile key={kind} label={t(`rideFiles.${kind}`)} value={format.number(counts[kind])} />
           ))}
-        </StatGrid>
+        </Row>
         {phase !== 'finished' && <Text tone="muted">{t(`rideFiles.phases.${phase}Body`)}</Text>}
         {phase === 'finished' && report.otherFileCount > 0 && (
           <Text tone="muted">{t('rideFiles.otherFiles', { count: report.otherFileCount })}</Text>
