@@ -7,6 +7,7 @@ import { titleFrom, wordsInFileName } from '../../domain/formats/titles';
 import type { RideFacts } from '../../domain/records/ride';
 import type { Clock } from '../../ports/clock';
 import type { Device, Random } from '../../ports/system';
+import { derivedId } from '../../utils/derivedId';
 import { Refusal } from '../../utils/refusal';
 import { storeRide, type RideDraft } from '../rider/rideService';
 
@@ -65,7 +66,7 @@ export function storeImported(
       if (repeats(stored, { startAt: facts.startAt, samples })) return 'alreadyThere';
     }
     // Paired devices that each import this file give it one id, and so hold one ride. A deleted ride's id is spent.
-    const sharedId = `imported-${facts.startAt / 1000}-${samples.length}`;
+    const sharedId = derivedId(`imported-${facts.startAt / 1000}-${samples.length}`);
     if (!(await storeRide(tx, draftOf(needs, ride, fileName, sharedId)))) {
       await storeRide(tx, draftOf(needs, ride, fileName, needs.random.uuid()));
     }
