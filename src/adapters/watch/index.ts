@@ -1,6 +1,11 @@
+import { wearBridge } from '../../../modules/wear-bridge';
 import type { CorePorts } from '../../ports/core';
 import type { WatchPorts } from '../../ports/watch';
+import { wearLinkOver } from './wearLink';
 
-export function createWatchAdapters(_core: CorePorts): WatchPorts {
-  return {};
+/** The phone's side. The watch's own ports are in `wrist.ts`. */
+export function createWatchAdapters({ device }: CorePorts): WatchPorts {
+  return wearBridge && (device.kind === 'phone' || device.kind === 'tablet')
+    ? { wearLink: wearLinkOver(wearBridge) }
+    : {};
 }

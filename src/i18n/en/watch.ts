@@ -1,3 +1,35 @@
 export const watch = {
-  title: 'Watch',
+  start: 'Start',
+  rideType: 'Ride type: {{type}}',
+  controls: 'Controls',
+  fields: 'Live fields',
+  waiting_one: '{{count}} ride waiting for your phone',
+  waiting_other: '{{count}} rides waiting for your phone',
+  notSaving: 'Storage is full',
+  enduroLaps: 'Enduro laps',
+  on: 'On',
+  off: 'Off',
+  avgPower: 'Avg power',
+  avgHr: 'Avg HR',
+  locationNeeded: 'Location needed',
+  noLocation: 'No location',
+  wetMode: {
+    title: 'Wet Mode',
+    progress: 'Unlocking Wet Mode',
+    turn: 'Turn crown',
+    press: 'Press button ×{{presses}}',
+  },
+  heartRate: {
+    granted: 'From this watch',
+    undetermined: 'Tap to allow',
+    denied: 'Allow in settings',
+    failed: 'This watch is giving no heart rate. The ride goes on without it.',
+  },
+  arrived: 'Ride received from your watch',
+  delivered: 'Ride is on your phone',
+  journal: {
+    newer:
+      'Update Cobblewatt on this phone to receive a ride from your watch. The watch keeps it until then.',
+    damaged: 'A ride from your watch could not be read. The watch keeps it and will send it again.',
+  },
 } as const;

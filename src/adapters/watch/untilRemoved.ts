@@ -1,0 +1,5 @@
+import type { Unsubscribe } from '../../utils/emitter';
+
+export function untilRemoved(subscription: { remove(): void }): Unsubscribe {
+  return () => subscription.remove();
+}
