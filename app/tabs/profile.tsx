@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { EntitlementsRow } from '../../components/deliveries/EntitlementsRow';
 import { BikeDistanceCard } from '../../components/profile/BikeDistanceCard';
 import { CriticalPowerCard } from '../../components/profile/CriticalPowerCard';
 import { FitnessTrendCard } from '../../components/profile/FitnessTrendCard';
@@ -38,6 +39,7 @@ export default function RiderProfileScreen(): ReactNode {
       <Loaded from={profile.load}>{(load) => load && <FitnessTrendCard load={load} />}</Loaded>
       <Loaded from={profile.bikes}>{(bikes) => <BikeDistanceCard bikes={bikes} />}</Loaded>
       <SettingsMenu />
+      <EntitlementsRow />
     </>
   );
   return (
