@@ -48,7 +48,8 @@ function Running({ app, children }: { app: App; children: ReactNode }): ReactNod
         <PaletteContext value={palette}>
           <View style={[styles.fill, { backgroundColor: palette.background }]}>
             <CrashBoundary>{children}</CrashBoundary>
-            <ToastHost />
+            {/* A round screen brings a toast of its own. */}
+            {app.ports.device.kind !== 'watch' && <ToastHost />}
           </View>
         </PaletteContext>
       </QueryClientProvider>

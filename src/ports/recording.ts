@@ -14,7 +14,7 @@ export interface Location {
 }
 
 export interface Barometer {
-  /** Stays silent on a device with no barometer, and on Android while the app is in the background. */
+  /** Stays silent on a device with no barometer. */
   watch(onPressure: (pressureHpa: number) => void): Unsubscribe;
 }
 

@@ -9,6 +9,7 @@ import { createTimers } from '../services/bluetooth/timing';
 import { createTrafficLog, type TrafficLog } from '../services/bluetooth/trafficLog';
 import { createTrainerControl } from '../services/bluetooth/trainerControl';
 import { createTrainerService } from '../services/bluetooth/trainerService';
+import { withWristHeartRate } from '../services/watch/wristSensors';
 import { createSensorStore, type LiveSensors } from '../store/sensorStore';
 import type { Core } from './core';
 import type { RiderParts } from './rider';
@@ -58,7 +59,7 @@ export async function wireBluetooth(app: Core & RiderParts): Promise<BluetoothPa
 
   return {
     trainer,
-    sensors,
+    sensors: withWristHeartRate(sensors, app.ports, report),
     sensorPairing: createPairingService({ fleet, access, settings, host: device }),
     sensorSettings: settings,
     liveSensors: createSensorStore({ access, fleet, sensors, trainer, timers }),
