@@ -20,7 +20,7 @@ interface FigureLook {
   measure(ride: RideSnapshot | null, format: Formatter): Measure;
 }
 
-const FIGURES = {
+export const FIGURES = {
   power: {
     icon: 'flash',
     tone: 'primary',

@@ -3,6 +3,7 @@ import { newBestsOf, type NewBest } from '../../domain/newBests';
 import { rideSchema, type Ride, type RideFacts } from '../../domain/records/ride';
 import type { Samples } from '../../domain/samples';
 import { i18n } from '../../i18n';
+import { defaultNameOf } from '../../i18n/rideName';
 import type { SummaryEdits } from '../../services/recording/recordingTypes';
 import { FITNESS_TABLES } from '../../services/rider/fitnessService';
 import { useDeliveryChoices, type DeliveryChooser } from '../deliveries/useDeliveryChoices';
@@ -30,13 +31,6 @@ interface RideSummary {
   isRecovered: boolean;
   save: Action;
   discard: Action;
-}
-
-function defaultNameOf({ name, startAt, utcOffsetMin }: RideFacts): string {
-  const hour = new Date(startAt + utcOffsetMin * 60_000).getUTCHours();
-  const timeOfDay =
-    hour < 4 || hour >= 22 ? 'night' : hour < 12 ? 'morning' : hour < 17 ? 'afternoon' : 'evening';
-  return name || i18n.t(`rideSummary.names.${timeOfDay}`);
 }
 
 /** A ride can be resumed from its summary, so laps may have been added since their labels were corrected. */
