@@ -6,5 +6,6 @@ export default function configure({ config }: ConfigContext): ConfigContext['con
     iosGoogleMapsApiKey: process.env.EXPO_PUBLIC_GOOGLE_MAPS_IOS_KEY,
     androidGoogleMapsApiKey: process.env.EXPO_PUBLIC_GOOGLE_MAPS_ANDROID_KEY,
   };
-  return { ...config, plugins: [...(config.plugins ?? []), ['react-native-maps', mapKeys]] };
+  const television = ['1', 'true'].includes(process.env.EXPO_TV ?? '') ? ['./plugins/withTelevision'] : [];
+  return { ...config, plugins: [...(config.plugins ?? []), ['react-native-maps', mapKeys], ...television] };
 }

@@ -4,6 +4,7 @@ import { createServer, type Server } from 'node:http';
 import { join, relative } from 'node:path';
 import { promisify } from 'node:util';
 import sirv from 'sirv';
+import { writeServiceWorker } from '../scripts/writeServiceWorker';
 
 const ROOT = join(__dirname, '..');
 
@@ -21,6 +22,7 @@ export async function exportWeb(entry: 'production' | 'dev'): Promise<string> {
     relative(project, folder),
     project,
   ]);
+  if (entry === 'production') await writeServiceWorker(folder);
   return folder;
 }
 

@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { TabButton } from '../../components/desktop/TabButton';
 import { TabScene } from '../../components/shell/TabScene';
 import { Icon } from '../../components/ui';
 import { useLayout } from '../../src/hooks/useLayout';
@@ -39,6 +40,7 @@ export function MainTabs(): ReactNode {
       screenOptions={{
         headerTitleAlign: 'left',
         headerTitleStyle: TYPE.title,
+        tabBarButton: (tab) => <TabButton {...tab} />,
         tabBarPosition: isWide ? 'left' : 'bottom',
         tabBarActiveTintColor: palette.primary,
         tabBarInactiveTintColor: palette.muted,

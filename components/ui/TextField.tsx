@@ -1,8 +1,13 @@
-import type { ReactNode, Ref } from 'react';
+import { useState, type ReactNode, type Ref } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import { TextInput, type TextInputProps } from 'react-native';
+import { useFocusRing } from '../../src/hooks/desktop/useFocusRing';
+import { useDevice } from '../../src/hooks/useDevice';
 import { themedStyles, usePalette } from '../../src/hooks/usePalette';
 import { FONTS, MIN_TARGET, RADIUS, SPACE } from '../../src/theme';
+import { IconButton } from './Button';
+import { Keypad } from './Keypad';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
 
@@ -15,28 +20,75 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
 }
 
 export function TextField({ label, unit, hint, error, ...input }: TextFieldProps): ReactNode {
+  const { t } = useTranslation();
   const styles = useStyles();
   const palette = usePalette();
+  const focus = useFocusRing();
+  const isTv = useDevice().kind === 'tv';
+  const hasKeypad = isTv && (input.inputMode === 'numeric' || input.inputMode === 'decimal');
+  const [showsKeypad, setShowsKeypad] = useState(hasKeypad && Boolean(input.autoFocus));
+  const keypadLabel = t('desktop.keypad.toggle', { field: label });
+  // The keypad needs the text of a field whose owner does not hold it.
+  const [ownText, setOwnText] = useState(input.defaultValue ?? '');
+  const text = input.value ?? ownText;
+
+  function changeText(changed: string): void {
+    setOwnText(changed);
+    input.onChangeText?.(changed);
+  }
+
   return (
     <Stack gap="xs">
       <Text variant="control">{label}</Text>
-      <Row>
-        <TextInput
-          aria-label={label}
-          aria-invalid={Boolean(error)}
-          accessibilityHint={error ?? hint ?? unit}
-          keyboardAppearance="dark"
-          placeholderTextColor={palette.muted}
-          selectionColor={palette.primary}
-          style={[styles.input, Boolean(unit) && styles.beforeUnit, Boolean(error) && styles.invalid]}
-          {...input}
-        />
-        {unit ? (
-          <Text tone="muted" style={styles.unit}>
-            {unit}
-          </Text>
-        ) : null}
+      <Row gap="sm">
+        <Row grow>
+          <TextInput
+            aria-label={label}
+            aria-invalid={Boolean(error)}
+            accessibilityHint={error ?? hint ?? unit}
+            keyboardAppearance="dark"
+            placeholderTextColor={palette.muted}
+            selectionColor={palette.primary}
+            style={[
+              styles.input,
+              Boolean(unit) && styles.beforeUnit,
+              Boolean(error) && styles.invalid,
+              isTv && focus.ring,
+            ]}
+            {...input}
+            {...(hasKeypad && { value: text, onChangeText: changeText, autoFocus: false })}
+            onFocus={(event) => {
+              focus.onFocus(event);
+              input.onFocus?.(event);
+            }}
+            onBlur={(event) => {
+              focus.onBlur();
+              input.onBlur?.(event);
+            }}
+          />
+          {unit ? (
+            <Text tone="muted" style={styles.unit}>
+              {unit}
+            </Text>
+          ) : null}
+        </Row>
+        {hasKeypad && (
+          <IconButton
+            icon="keypad"
+            tone={showsKeypad ? 'primary' : 'text'}
+            label={keypadLabel}
+            onPress={() => setShowsKeypad(!showsKeypad)}
+          />
+        )}
       </Row>
+      {showsKeypad && (
+        <Keypad
+          label={keypadLabel}
+          value={text}
+          hasDecimals={input.inputMode === 'decimal'}
+          onChange={changeText}
+        />
+      )}
       {error ? (
         <Text variant="caption" tone="danger" role="alert">
           {error}

@@ -1,6 +1,6 @@
-import { useState, type ReactNode } from 'react';
-import { Platform, Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
-import { themedStyles } from '../../src/hooks/usePalette';
+import type { ReactNode } from 'react';
+import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { useFocusRing } from '../../src/hooks/desktop/useFocusRing';
 import { MIN_TARGET } from '../../src/theme';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
@@ -20,34 +20,28 @@ export function Touchable({
   onPress,
   ...rest
 }: TouchableProps): ReactNode {
-  const styles = useStyles();
-  const [showsRing, setShowsRing] = useState(false);
+  const { ring, ...focus } = useFocusRing();
   return (
     <Pressable
       role={role}
       aria-label={label}
       disabled={disabled}
       onPress={() => onPress()}
-      // A browser also focuses what a mouse clicks, which needs no ring.
-      onFocus={({ target }) =>
-        setShowsRing(Platform.OS !== 'web' || (target as unknown as Element).matches(':focus-visible'))
-      }
-      onBlur={() => setShowsRing(false)}
+      {...focus}
       style={({ pressed }) => [
         styles.target,
         style,
         pressed && styles.pressed,
         disabled && styles.disabled,
-        showsRing && styles.ring,
+        ring,
       ]}
       {...rest}
     />
   );
 }
 
-const useStyles = themedStyles((palette) => ({
+const styles = StyleSheet.create({
   target: { minHeight: MIN_TARGET, minWidth: MIN_TARGET },
   pressed: { opacity: 0.7 },
   disabled: { opacity: 0.5 },
-  ring: { outlineStyle: 'solid', outlineWidth: 3, outlineOffset: 1, outlineColor: palette.text },
-}));
+});
