@@ -26,7 +26,6 @@ export function wireRideFiles({
     clock,
     random,
     device,
-    nameFor: () => 'Ride',
     publish: rideImportState.setState,
   });
   // By the time a long import ends, the rider is usually on another screen.

@@ -5,6 +5,7 @@ import type { ImportedRide } from '../../domain/activity/importedRide';
 import { repeats } from '../../domain/activity/sameRecording';
 import { titleFrom, wordsInFileName } from '../../domain/formats/titles';
 import type { RideFacts } from '../../domain/records/ride';
+import { defaultNameOf } from '../../i18n/rideName';
 import type { Clock } from '../../ports/clock';
 import type { Device, Random } from '../../ports/system';
 import { derivedId } from '../../utils/derivedId';
@@ -16,15 +17,13 @@ export interface StoringNeeds {
   clock: Clock;
   random: Random;
   device: Device;
-  /** For a ride that neither its file nor the file's name gives a title. */
-  nameFor(ride: Pick<RideFacts, 'startAt' | 'utcOffsetMin'>): string;
 }
 
 const MAX_UTC_OFFSET_MIN = 14 * 60;
 const CLOCK_SLACK_MS = 86_400_000;
 
 function draftOf(
-  { clock, device, nameFor }: StoringNeeds,
+  { clock, device }: StoringNeeds,
   ride: ImportedRide,
   fileName: string,
   id: string,
@@ -33,22 +32,21 @@ function draftOf(
   const { utcOffsetMin: stated = NaN } = ride;
   const utcOffsetMin =
     Math.abs(stated) <= MAX_UTC_OFFSET_MIN ? stated : clock.utcOffsetMin(ride.facts.startAt);
-  const facts = { ...ride.facts, id, utcOffsetMin, device: device.kind };
-  const name = titleFrom(ride.name || wordsInFileName(fileName) || nameFor(facts), fileName);
-  return {
-    facts: {
-      ...facts,
-      name,
-      origin: 'imported',
-      gainApproximate: false,
-      bikeId: null,
-      routeId: null,
-      workoutId: null,
-      workout: null,
-    },
-    samples: ride.samples,
-    fileFtpW: ride.ftpW,
+  const facts: RideFacts = {
+    ...ride.facts,
+    id,
+    utcOffsetMin,
+    name: ride.name || wordsInFileName(fileName),
+    device: device.kind,
+    origin: 'imported',
+    gainApproximate: false,
+    bikeId: null,
+    routeId: null,
+    workoutId: null,
+    workout: null,
   };
+  const name = titleFrom(defaultNameOf(facts), fileName);
+  return { facts: { ...facts, name }, samples: ride.samples, fileFtpW: ride.ftpW };
 }
 
 /** Stores a ride unless that recording is already there. Nothing is queued for upload. */
