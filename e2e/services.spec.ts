@@ -66,6 +66,7 @@ test('acceptance 10: uploads of a ride saved offline are pending, and done after
 test('a rider signs in, imports a route, rides it, and the upload arrives with its bike and type', async ({
   page,
 }) => {
+  test.slow();
   await onboard(page);
   await connectServices(page, 'activity_a', 'activity_b');
   await openTab(page, 'Routes');

@@ -14,7 +14,7 @@ export default function PrivacyScreen(): ReactNode {
       <Card title={t('privacy.headline')} icon="shield-checkmark" tone="success">
         <Text>{t('privacy.summary')}</Text>
       </Card>
-      <Columns first={cards('services', 'health')} second={cards('sync', 'maps', 'files')} />
+      <Columns first={cards('services', 'health', 'watch')} second={cards('sync', 'maps', 'files')} />
     </Screen>
   );
 }

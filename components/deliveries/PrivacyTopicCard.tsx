@@ -8,6 +8,7 @@ const TOPICS = {
   services: { icon: 'cloud-upload', tone: 'speed', screen: 'Services' },
   health: { icon: 'heart', tone: 'heart', screen: 'Services' },
   sync: { icon: 'sync', tone: 'primary', screen: 'Devices' },
+  watch: { icon: 'watch', tone: 'cadence', screen: null },
   maps: { icon: 'earth', tone: 'route', screen: null },
   files: { icon: 'archive', tone: 'plan', screen: 'Backup' },
 } as const;

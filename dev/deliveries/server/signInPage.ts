@@ -17,6 +17,7 @@ export function signInPage(serviceName: string, username: string, wasRefused = f
   input, button { font: inherit; padding: 12px; border: 1px solid #7b8494; border-radius: 8px; background: #fff }
   button:first-of-type { background: #1c2430; color: #fff; font-weight: 600 }
   aside { background: #fff3c4; padding: 12px; border-radius: 8px }
+  b { white-space: nowrap }
   [role=alert] { color: #b3261e }
 </style>
 <main>

@@ -4,7 +4,7 @@ import { useApp } from '../useApp';
 import { useStored } from '../useStored';
 import { useOutlets } from './useOutlets';
 
-export type PrivacyTopic = 'services' | 'health' | 'sync' | 'maps' | 'files';
+export type PrivacyTopic = 'services' | 'health' | 'sync' | 'watch' | 'maps' | 'files';
 export type PrivacyState = 'on' | 'off' | 'absent' | 'manual';
 
 function stateOf(outlets: Outlet[] | undefined): PrivacyState | undefined {
@@ -13,8 +13,8 @@ function stateOf(outlets: Outlet[] | undefined): PrivacyState | undefined {
   return outlets.some(({ readiness }) => readiness === 'ready' || readiness === 'needsSignIn') ? 'on' : 'off';
 }
 
-/** Which ways out of this device are open right now. Undefined while that is being looked up. */
-export function usePrivacy(): Record<PrivacyTopic, PrivacyState | undefined> {
+/** Which ways out of this device are open right now. Absent where that is not known. */
+export function usePrivacy(): Partial<Record<PrivacyTopic, PrivacyState>> {
   const { ports } = useApp();
   const outlets = useOutlets().data;
   const sync = useStored({

@@ -75,7 +75,7 @@ export const connections = {
   roles: {
     activity_a: 'Shares your rides',
     activity_b: 'Shares your rides',
-    route_service: 'Plans routes, takes rides',
+    route_service: 'Plans your routes',
     health: 'Keeps your workouts',
   },
   states: {

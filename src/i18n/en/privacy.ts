@@ -28,6 +28,13 @@ export const privacy = {
       what: 'Your profile, bikes, routes, workouts, rides, events, blocks and device names, encrypted with a key that only your devices hold. The server sees sizes, times and your network address. Sign-ins to services never sync.',
       control: 'Leave the group in Devices to stop. You can also use a server of your own.',
     },
+    watch: {
+      title: 'Watch and phone',
+      when: 'If you use the watch app: whenever the watch and your phone are in contact.',
+      what: 'Rides go from the watch to the phone, and the settings that the watch needs go back. Wear OS carries them, over Bluetooth or encrypted through Google’s servers.',
+      control:
+        'A ride leaves the watch once the phone has stored it. It then follows your automatic uploads.',
+    },
     maps: {
       title: 'Google Maps',
       when: 'While a satellite map is on screen, in a build that includes Google Maps. The grid map asks nobody.',
