@@ -99,6 +99,23 @@ describe.each(['memory', 'PostgreSQL'])('the protocol on %s', (kind) => {
     expect(await client.changes()).toMatchObject({ next: 15, digest: tag });
   });
 
+  test('writes to many groups at once each land whole in their own group', async () => {
+    await times(12, async (index) => {
+      const client = group();
+      await client.put(newBlobId(), 'first');
+      const bodies = [1, 2, 3, 4].map((nth) => randomBytes(nth * 100 + index));
+      await Promise.all(bodies.map((body) => client.put(newBlobId(), body)));
+      const { items, digest } = await client.readAll();
+      expect(
+        items
+          .slice(1)
+          .map(({ body }) => body)
+          .sort(),
+      ).toEqual(bodies.map((body) => body.toString('base64')).sort());
+      expect(digest).toBe(digestOf(items));
+    });
+  });
+
   test('a page ends at 200 items or 2 MiB', async () => {
     const [many, large] = [group(), group()];
     for (let batch = 0; batch < 21; batch++) await times(10, () => many.put(newBlobId(), randomBytes(8)));

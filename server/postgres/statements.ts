@@ -1,20 +1,30 @@
 /**
- * $1 group, $2 most requests, $3 most blobs, $4 most bytes, $5 blob, $6 tag, $7 body.
+ * $1 to $7 are arrays with an entry for each write, no two of them to one group. $8 is their bodies, joined.
  *
- * The group's row stays locked until the commit, so numbers become visible in their order. With a
- * sequence, 2 could commit before 1, and a reader would pass over 1 for ever.
+ * A group's row stays locked until the commit, so its numbers become visible in their order. With a
+ * sequence, 2 could commit before 1, and a reader would pass over 1 for ever. Locking in order of id
+ * rules out deadlocks.
  */
 const swap = (write: string): string => `
-  WITH locked AS (
-    SELECT counter + 1 AS seq FROM groups
-    WHERE id = $1 AND NOT is_closed AND requests <= $2 AND blobs <= $3 AND bytes <= $4
-    FOR NO KEY UPDATE
+  WITH wanted AS (
+    SELECT *, (sum(size) OVER (ORDER BY place))::int - size AS skip
+    FROM unnest($1::bytea[], $2::int[], $3::int[], $4::bigint[], $5::bytea[], $6::bigint[], $7::int[])
+      WITH ORDINALITY AS entry (group_id, max_requests, max_blobs, max_bytes, id, tag, size, place)
+    ORDER BY group_id
   ),
-  written (seq, old_tag, added_blobs, added_bytes) AS (${write})
+  locked AS (
+    SELECT wanted.*, seq, substring($8::bytea, skip + 1, size) AS body FROM wanted, LATERAL (
+      SELECT counter + 1 AS seq FROM groups
+      WHERE groups.id = group_id AND NOT is_closed
+        AND requests <= max_requests AND blobs <= max_blobs AND bytes <= max_bytes
+      FOR NO KEY UPDATE
+    ) AS open_group
+  ),
+  written (group_id, seq, tag_change, added_blobs, added_bytes) AS (${write})
   UPDATE groups SET
-    counter = seq, digest = digest # old_tag # $6, requests = requests + 1,
+    counter = seq, digest = digest # tag_change, requests = requests + 1,
     blobs = blobs + added_blobs, bytes = bytes + added_bytes
-  FROM written WHERE id = $1 RETURNING seq`;
+  FROM written WHERE id = group_id AND id = ANY ($1) RETURNING id, seq`;
 
 /** Adds to a count while its window lasts, or starts a new window of $2 seconds. */
 const addWithinWindow = (table: string, count: string, by: string): string => `
@@ -33,17 +43,16 @@ export const STATEMENTS = {
     UPDATE groups SET ${addWithinWindow('groups', 'requests', '1')} WHERE id = $1
     RETURNING requests AS count, ${RESETS_IN}, set_config('synchronous_commit', 'off', true)`,
 
-  addBlob: swap(`
-    INSERT INTO blobs SELECT $1, $5, seq, $6, $7 FROM locked ON CONFLICT (group_id, id) DO NOTHING
-    RETURNING seq, 0::bigint, 1, octet_length(body)`),
+  addBlobs: swap(`
+    INSERT INTO blobs SELECT group_id, id, seq, tag, body FROM locked ON CONFLICT (group_id, id) DO NOTHING
+    RETURNING group_id, seq, tag, 1, octet_length(body)`),
 
-  // $8 is the expected tag.
+  // $9 is the expected tag.
   replaceBlob: swap(`
-    UPDATE blobs SET seq = locked.seq, tag = $6, body = $7
-    FROM locked, blobs AS before
-    WHERE (blobs.group_id, blobs.id, blobs.tag) = ($1, $5, $8)
-      AND (before.group_id, before.id, before.tag) = ($1, $5, $8)
-    RETURNING blobs.seq, before.tag, 0, octet_length(blobs.body) - octet_length(before.body)`),
+    UPDATE blobs SET seq = locked.seq, tag = locked.tag, body = locked.body
+    FROM locked JOIN blobs AS before USING (group_id, id)
+    WHERE (blobs.group_id, blobs.id, blobs.tag, before.tag) = (locked.group_id, locked.id, $9, $9)
+    RETURNING blobs.group_id, blobs.seq, blobs.tag # before.tag, 0, size - octet_length(before.body)`),
 
   inspect: `
     SELECT is_closed, groups.blobs, bytes, seq, tag, octet_length(body) AS size
