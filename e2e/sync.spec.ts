@@ -111,6 +111,17 @@ test('two browsers on the real server share a ride and offline edits, and its da
   ).toEqual([]);
 });
 
+test('a new device links from its first screen, and needs no profile typed', async ({ page, otherPage }) => {
+  await Promise.all([onboard(otherPage, { weight: '68' }), page.goto('/')]);
+  await openDevices(otherPage);
+  await button(otherPage, 'Show a code').click();
+  await button(page, 'I have Cobblewatt on another device').click();
+  await typeDigits(page, 'Code', await shownDigits(otherPage, 'Code'));
+  await confirmLink(otherPage, page);
+  await openTab(page, 'Profile');
+  await expect(page.getByText(/68.0\skg · FTP 250\sW/)).toBeVisible();
+});
+
 test('a rider gets past a wrong code and a wrong number, chooses a profile, and removes a lost device', async ({
   page: phone,
   otherPage: desktop,

@@ -11,6 +11,7 @@ import {
 } from '../../contracts/sync';
 import type { CorePorts } from '../../ports/core';
 import { Refusal } from '../../utils/refusal';
+import { retryAfterMsOf } from '../../utils/retryAfter';
 
 export type SyncProblem =
   | 'unreachable'
@@ -113,11 +114,8 @@ export function createSyncApi(
   function bodyOf<Body>(schema: z.ZodType<Body>, answer: Answer): Body {
     const body = answer.response.ok && parsed(schema, answer);
     if (body) return body;
-    const retryAfter = answer.response.headers.get('retry-after') ?? '0';
-    const retryAfterMs = /^\d+$/.test(retryAfter)
-      ? Number(retryAfter) * 1000
-      : Date.parse(retryAfter) - clock.now();
-    throw new SyncFailure(problemOf(answer), retryAfterMs || 0);
+    const retryAfterMs = retryAfterMsOf(answer.response.headers.get('retry-after'), clock.now());
+    throw new SyncFailure(problemOf(answer), retryAfterMs);
   }
 
   return {
