@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RouteChoiceCard, WorkoutChoiceCard } from '../../components/ride/setup/PlanCards';
+import { SetupPage } from '../../components/ride/setup/SetupPage';
 import { TrainerCard } from '../../components/ride/setup/TrainerCard';
 import { DifficultyControl } from '../../components/sensors/DifficultyControl';
 import { PairingSheet } from '../../components/sensors/PairingSheet';
-import { Button, Columns, Screen, Text } from '../../components/ui';
+import { Columns, Screen, Text } from '../../components/ui';
 import { useIndoorSetup } from '../../src/hooks/ride/useIndoorSetup';
 import { useSetupScreen } from '../../src/hooks/ride/useRideScreen';
 
@@ -13,18 +14,13 @@ function IndoorSetupForm(): ReactNode {
   const setup = useIndoorSetup();
   const { plan, noBluetooth } = setup;
   return (
-    <Screen
-      width="columns"
-      footer={
-        <Button
-          variant="hero"
-          icon="play"
-          title={t(noBluetooth ? 'rideSetup.startPowerFree' : 'rideSetup.start')}
-          busy={setup.isStarting}
-          disabled={!plan.choices}
-          onPress={noBluetooth ? setup.startPowerFree : setup.start}
-        />
-      }
+    <SetupPage
+      start={{
+        title: t(noBluetooth ? 'rideSetup.startPowerFree' : 'rideSetup.start'),
+        busy: setup.isStarting,
+        disabled: !plan.choices,
+        onPress: noBluetooth ? setup.startPowerFree : setup.start,
+      }}
     >
       <Columns
         first={
@@ -48,7 +44,7 @@ function IndoorSetupForm(): ReactNode {
       {setup.isPairing && (
         <PairingSheet place="indoor" onRidePowerFree={setup.startPowerFree} onClose={setup.finishPairing} />
       )}
-    </Screen>
+    </SetupPage>
   );
 }
 

@@ -4,6 +4,7 @@ import { GpsChip } from '../../components/ride/GpsChip';
 import { LocationBanner } from '../../components/ride/LocationBanner';
 import { AutoPauseSwitch, SensorChips } from '../../components/ride/RecordingOptions';
 import { RouteChoiceCard, WorkoutChoiceCard } from '../../components/ride/setup/PlanCards';
+import { SetupPage } from '../../components/ride/setup/SetupPage';
 import { BikePicker, RideTypePicker } from '../../components/rider/RidePickers';
 import { Button, Card, Columns, EmptyState, Screen } from '../../components/ui';
 import { useLocationAccess, useOutdoorSetup } from '../../src/hooks/ride/useOutdoorSetup';
@@ -23,18 +24,13 @@ function OutdoorSetupForm(): ReactNode {
     </Card>
   );
   return (
-    <Screen
-      width="columns"
-      footer={
-        <Button
-          variant="hero"
-          icon="play"
-          title={t('rideSetup.start')}
-          busy={start.busy}
-          disabled={!plan.choices || locationProblem !== null}
-          onPress={start.run}
-        />
-      }
+    <SetupPage
+      start={{
+        title: t('rideSetup.start'),
+        busy: start.busy,
+        disabled: !plan.choices || locationProblem !== null,
+        onPress: start.run,
+      }}
     >
       {locationProblem && <LocationBanner problem={locationProblem} />}
       <Columns
@@ -59,7 +55,7 @@ function OutdoorSetupForm(): ReactNode {
           </>
         }
       />
-    </Screen>
+    </SetupPage>
   );
 }
 
