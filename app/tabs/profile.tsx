@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useLayoutEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EntitlementsRow } from '../../components/deliveries/EntitlementsRow';
 import { BikeDistanceCard } from '../../components/profile/BikeDistanceCard';
@@ -8,12 +9,24 @@ import { PhenotypeCard } from '../../components/profile/PhenotypeCard';
 import { PowerCurveCard } from '../../components/profile/PowerCurveCard';
 import { ThresholdCard } from '../../components/profile/ThresholdCard';
 import { SettingsMenu } from '../../components/rider/SettingsMenu';
-import { Card, Columns, Loaded, Screen } from '../../components/ui';
+import { Card, Columns, IconButton, Loaded, Screen } from '../../components/ui';
 import { useRiderProfile } from '../../src/hooks/history/useRiderProfile';
 
 export default function RiderProfileScreen(): ReactNode {
   const { t } = useTranslation();
   const profile = useRiderProfile();
+  const navigation = useNavigation();
+  useLayoutEffect(() => {
+    navigation.setOptions({
+      headerRight: () => (
+        <IconButton
+          icon="settings-outline"
+          label={t('profile.settings')}
+          onPress={() => navigation.navigate('Settings')}
+        />
+      ),
+    });
+  }, [navigation, t]);
   const power = (
     <Loaded from={profile.ability}>
       {(ability) => (

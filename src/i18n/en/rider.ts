@@ -57,6 +57,7 @@ export const bikes = {
 } as const;
 
 export const profile = {
+  settings: 'Settings',
   riding: 'Riding',
   data: 'Your data',
   app: 'App',

@@ -1,4 +1,5 @@
 export type SettingsParams = {
+  Settings: undefined;
   RiderSettings: undefined;
   Bikes: undefined;
   Display: undefined;
