@@ -11,7 +11,7 @@ export function focusedControl(): HTMLElement | undefined {
 
 export function focusOn(control: HTMLElement): void {
   control.focus({ preventScroll: true });
-  control.scrollIntoView({ block: 'nearest', inline: 'nearest' });
+  control.scrollIntoView({ block: 'center', inline: 'nearest' });
 }
 
 /**
