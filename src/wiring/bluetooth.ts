@@ -62,7 +62,7 @@ export async function wireBluetooth(app: Core & RiderParts): Promise<BluetoothPa
     sensors: withWristHeartRate(sensors, app.ports, report),
     sensorPairing: createPairingService({ fleet, access, settings, host: device }),
     sensorSettings: settings,
-    liveSensors: createSensorStore({ access, fleet, sensors, trainer, timers }),
+    liveSensors: app.shownCopyOf(createSensorStore({ access, fleet, sensors, trainer, timers })),
     trafficLog: log,
   };
 }

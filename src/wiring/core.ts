@@ -1,4 +1,4 @@
-import type { StoreApi } from 'zustand/vanilla';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Database } from '../db/database';
 import { openDatabase } from '../db/openDatabase';
 import { explain } from '../i18n/explain';
@@ -19,6 +19,8 @@ export interface Core {
   preferences: StoreApi<Preferences>;
   notices: StoreApi<NoticeState>;
   persistedStore: PersistedStoreFactory;
+  /** A copy for screens that stands still while the app is out of sight: a locked phone would go on drawing. */
+  shownCopyOf<State>(live: StoreApi<State>): StoreApi<State>;
   today(): LocalDate;
   /** Shows a toast. */
   notify(notice: Notice): void;
@@ -52,6 +54,19 @@ export async function wireCore(ports: Ports, onWaiting: () => void): Promise<Cor
     persistedStore,
     preferences: await persistedStore('preferences', preferencesSchema),
     today: () => localDateAt(clock.now(), clock.utcOffsetMin(clock.now())),
+    shownCopyOf(live) {
+      const shown = createStore(live.getState);
+      let isInSight = true;
+      const catchUp = (): void => void (isInSight && shown.setState(live.getState(), true));
+      stops.unshift(
+        live.subscribe(catchUp),
+        ports.device.onForegroundChange((isForeground) => {
+          isInSight = isForeground;
+          catchUp();
+        }),
+      );
+      return shown;
+    },
     onStop: (cleanup) => void stops.unshift(cleanup),
     onErase: (cleanup) => void erasures.unshift(cleanup),
     async prepareErase() {

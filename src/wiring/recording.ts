@@ -44,5 +44,5 @@ export async function wireRecording(
     if (autoPause !== before.autoPause) recording.setAutoPause(autoPause);
   });
   app.onStop(recording.suspend);
-  return { recording, liveRide, gpsPreview, recordingPreferences };
+  return { recording, liveRide: app.shownCopyOf(liveRide), gpsPreview, recordingPreferences };
 }

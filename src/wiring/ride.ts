@@ -19,11 +19,7 @@ export function wireRide(
   app: Core & RoutesParts & BluetoothParts & RecordingParts & WorkoutsParts,
 ): RideParts {
   const { recording, routes, report, notify, onStop, ports } = app;
-  const courseProgress: RideParts['courseProgress'] = createStore<{ progress: CourseProgress | null }>(
-    () => ({
-      progress: null,
-    }),
-  );
+  const courseProgress = createStore<{ progress: CourseProgress | null }>(() => ({ progress: null }));
   const announce = (news: CourseNews): void =>
     notify({ kind: news === 'left' ? 'warning' : 'success', title: i18n.t(`ride.course.${news}`) });
 
@@ -38,5 +34,8 @@ export function wireRide(
       publish: (progress) => courseProgress.setState({ progress }),
     }),
   );
-  return { courseProgress, endPrompt: createStore(() => ({ isOpen: false as boolean })) };
+  return {
+    courseProgress: app.shownCopyOf(courseProgress),
+    endPrompt: createStore(() => ({ isOpen: false as boolean })),
+  };
 }

@@ -19,7 +19,7 @@ export async function wireWorkouts(app: Core & RecordingParts): Promise<Workouts
   const workoutSession = createWorkoutSession({ recording, feedback, publish: liveWorkout.setState });
   app.onStop(workoutSession.stop);
   return {
-    liveWorkout,
+    liveWorkout: app.shownCopyOf(liveWorkout),
     workoutSession,
     workouts: createWorkoutService({ db, clock, random, files, staged, today }),
   };

@@ -2,9 +2,10 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { createReplayStore, type ReplayStore } from '../../store/replayStore';
+import { useApp } from '../useApp';
 
 const FRAME_MS = 40;
-// Frames stop while the app is in the background, and the replay should not leap on its return.
+// The replay should not leap after a stall.
 const LONGEST_FRAME_MS = 500;
 
 /** Only the parts that select from the store repaint as it plays. */
@@ -12,6 +13,10 @@ export function useReplay(rowCount: number): ReplayStore {
   const replay = useMemo(() => createReplayStore(rowCount), [rowCount]);
   const isPlaying = useStore(replay, (state) => state.isPlaying);
   const isInView = useIsFocused();
+  const { device } = useApp().ports;
+
+  // In the background iOS fires frames as fast as it can.
+  useEffect(() => device.onForegroundChange(() => replay.setState({ isPlaying: false })), [device, replay]);
 
   useEffect(() => {
     if (!isPlaying || !isInView) return;
