@@ -1,13 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useDigitsForm, type DigitsForm } from '../../src/hooks/sync/useLinking';
-import { useDevice } from '../../src/hooks/useDevice';
+import { useDigitsForm } from '../../src/hooks/sync/useLinking';
 import { themedStyles } from '../../src/hooks/usePalette';
 import { RADIUS, SPACE, tint } from '../../src/theme';
-import { Button, FormField, IconButton, Row, Stack, Text } from '../ui';
-
-const PAD_ROWS = ['12345', '67890'];
+import { Button, FormField, Row, Text } from '../ui';
 
 /** Digits to copy to another device, large enough to read across a room. They are read out one by one. */
 export function ShownDigits({ name, digits }: { name: string; digits: string }): ReactNode {
@@ -32,37 +29,6 @@ export function ShownDigits({ name, digits }: { name: string; digits: string }):
   );
 }
 
-/** Many remotes have no number keys, and a TV's own keyboard covers the sheet. */
-function RemotePad({ form, length }: { form: DigitsForm; length: number }): ReactNode {
-  const { t } = useTranslation();
-  const edit = (change: (typed: string) => string): void =>
-    form.setValue('digits', change(form.getValues('digits')).slice(0, length));
-  return (
-    <Row gap="sm">
-      <Stack gap="sm" grow>
-        {PAD_ROWS.map((row) => (
-          <Row key={row} gap="sm">
-            {[...row].map((digit) => (
-              <Button
-                key={digit}
-                grow
-                variant="neutral"
-                title={digit}
-                onPress={() => edit((typed) => typed + digit)}
-              />
-            ))}
-          </Row>
-        ))}
-      </Stack>
-      <IconButton
-        icon="backspace"
-        label={t('sync.pairing.deleteDigit')}
-        onPress={() => edit((typed) => typed.slice(0, -1))}
-      />
-    </Row>
-  );
-}
-
 interface DigitsEntryProps {
   label: string;
   length: number;
@@ -73,7 +39,6 @@ interface DigitsEntryProps {
 
 export function DigitsEntry({ label, length, submitTitle, busy, onSubmit }: DigitsEntryProps): ReactNode {
   const form = useDigitsForm(length);
-  const isTv = useDevice().kind === 'tv';
   const submit = form.handleSubmit(({ digits }) => void (busy || onSubmit(digits)));
   return (
     <>
@@ -83,10 +48,9 @@ export function DigitsEntry({ label, length, submitTitle, busy, onSubmit }: Digi
         label={label}
         inputMode="numeric"
         autoComplete="off"
-        autoFocus={!isTv}
+        autoFocus
         onSubmitEditing={() => submit()}
       />
-      {isTv && <RemotePad form={form} length={length} />}
       <Button title={submitTitle} busy={busy} onPress={submit} />
     </>
   );

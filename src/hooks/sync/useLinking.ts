@@ -37,10 +37,8 @@ export function useSecondsUntil(epochMs: number): number {
   return Math.max(0, Math.round((epochMs - now) / 1000));
 }
 
-export type DigitsForm = UseFormReturn<{ digits: string }>;
-
 /** Spaces and dashes between the digits make no difference. */
-export function useDigitsForm(length: number): DigitsForm {
+export function useDigitsForm(length: number): UseFormReturn<{ digits: string }> {
   const digits = z
     .string()
     .normalize('NFKC')

@@ -96,7 +96,6 @@ export const sync = {
     leavesGroupTitle: 'This device will leave its group',
     leavesGroupBody: 'To add a device to this group, show a code here instead.',
     needsDigits: 'Enter all {{digits}} digits.',
-    deleteDigit: 'Delete last digit',
     number: 'Confirmation number',
     typeNumberBody: 'Type the five-digit number that your other device shows now. You have one try.',
     showNumberBody: 'Type this number on the device that showed the code.',

@@ -6,7 +6,6 @@ import { isFailure, SyncFailure } from './api';
 
 const FIRST_RETRY_MS = 1000;
 const LONGEST_RETRY_MS = 5 * 60_000;
-const LONGEST_RETRY_AFTER_MS = 24 * 3_600_000;
 
 export interface SchedulerStatus {
   isHeld: boolean;
@@ -81,7 +80,7 @@ export function createScheduler({ clock, random, canRun, run, pollInMs, publish 
   }
 
   function retryAfter(serverWaitMs: number, backoffMs: number): void {
-    retryAfterUntil = clock.monotonic() + Math.min(serverWaitMs, LONGEST_RETRY_AFTER_MS);
+    retryAfterUntil = clock.monotonic() + serverWaitMs;
     backoffUntil = clock.monotonic() + backoffMs;
     cancelPlan();
     runWithin(0);

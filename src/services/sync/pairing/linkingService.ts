@@ -8,9 +8,8 @@ import { openMailbox, type Mailbox } from './mailbox';
 export type LinkingRole = 'holder' | 'joiner';
 
 export type LinkingState =
-  | { step: 'idle' | 'connecting' | 'finishing' | 'linked' | 'confirmLinked' | 'joined' }
+  | { step: 'idle' | 'connecting' | 'typeNumber' | 'finishing' | 'linked' | 'confirmLinked' | 'joined' }
   | { step: 'showCode'; code: string; expiresAt: number }
-  | { step: 'typeNumber'; expiresAt: number }
   | { step: 'showNumber'; number: string }
   | { step: 'failed'; error: unknown };
 
@@ -99,7 +98,7 @@ export function createLinkingService({ ports, group, serverUrl, publish }: Depen
           invite: group.invite,
           showCode: (code, expiresAt) => show({ step: 'showCode', code, expiresAt }),
           async askNumber(expiresAt) {
-            const number = await ask({ step: 'typeNumber', expiresAt });
+            const number = await ask({ step: 'typeNumber' });
             if (ports.clock.now() >= expiresAt) throw new Refusal('sync.pairing.expired');
             return number;
           },
