@@ -44,6 +44,10 @@ export function SettingsMenu(): ReactNode {
   const navigation = useNavigation();
   const { hasFiles } = useDevice();
   const riderSummary = useRiderSummary();
+  function detailOf(screen: (typeof SECTIONS)[keyof typeof SECTIONS][number]['screen']): string | undefined {
+    if (screen === 'RiderSettings') return riderSummary;
+    return t(screen === 'Backup' && !hasFiles ? 'profile.eraseOnly' : `profile.details.${screen}`);
+  }
   return (['riding', 'data', 'app'] as const).map((section) => (
     <Stack key={section} gap="sm">
       <Text variant="label" tone="muted" role="heading" aria-level={2}>
@@ -59,7 +63,7 @@ export function SettingsMenu(): ReactNode {
                 icon={icon}
                 tone={tone}
                 title={t(title)}
-                detail={screen === 'RiderSettings' ? riderSummary : t(`profile.details.${screen}`)}
+                detail={detailOf(screen)}
                 onPress={() => navigation.navigate(screen)}
               />
             </Fragment>

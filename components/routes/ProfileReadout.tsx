@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { gainBetween, pointAt, segmentAt, type Course } from '../../src/domain/route/course';
 import type { Section } from '../../src/domain/route/profile';
+import { useDevice } from '../../src/hooks/useDevice';
 import { useFormat } from '../../src/hooks/usePreferences';
 import { clamp } from '../../src/utils/numbers';
 import { IconButton, Row, Stack, Text } from '../ui';
@@ -19,6 +20,7 @@ const STEPS = 40;
 export function ProfileReadout({ course, cursorM, selection, onMove }: ProfileReadoutProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
+  const hint = t(useDevice().kind === 'tv' ? 'routes.profileHintByRemote' : 'routes.profileHint');
   const { distanceM, hasElevation } = course.route;
   const step = (direction: number): void =>
     onMove(clamp((cursorM ?? 0) + (direction * distanceM) / STEPS, 0, distanceM));
@@ -47,7 +49,7 @@ export function ProfileReadout({ course, cursorM, selection, onMove }: ProfileRe
       <IconButton icon="chevron-back" tone="muted" label={t('routes.stepBack')} onPress={() => step(-1)} />
       <Stack grow aria-live="polite">
         <Text variant={reading ? 'control' : 'caption'} tone={reading ? 'text' : 'muted'} centered>
-          {reading ?? t('routes.profileHint')}
+          {reading ?? hint}
         </Text>
       </Stack>
       <IconButton icon="chevron-forward" tone="muted" label={t('routes.stepOn')} onPress={() => step(1)} />

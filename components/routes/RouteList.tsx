@@ -20,11 +20,9 @@ export function RouteList({ routes, selectedId, pick, onOpen }: RouteListProps):
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { hasFiles } = useDevice();
-  const importButtons = (
+  const importButtons = hasFiles && (
     <Stack gap="sm">
-      {hasFiles && (
-        <Button icon="document" title={t('routes.importGpx')} busy={pick.busy} onPress={pick.run} />
-      )}
+      <Button icon="document" title={t('routes.importGpx')} busy={pick.busy} onPress={pick.run} />
       <Button
         variant="outline"
         icon="cloud-download"

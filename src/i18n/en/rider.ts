@@ -68,10 +68,11 @@ export const profile = {
   themes: { dark: 'Dark', black: 'Pure black' },
   themeHint: 'Pure black saves battery on OLED screens.',
   unitsHint: 'Distance in {{distance}}, height in {{height}} and weight in {{weight}}.',
+  eraseOnly: 'Erase everything on this device',
   details: {
     Bikes: 'Your bikes and their distance',
     Sensors: 'Pairing, sources and road feel',
-    Workouts: 'Build, import and export',
+    Workouts: 'Your library, and a session builder',
     Availability: 'The hours that you have to ride',
     Services: 'Uploads, routes and the health store',
     Devices: 'End-to-end encrypted sync',

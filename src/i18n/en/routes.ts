@@ -3,7 +3,7 @@ export const routes = {
   emptyTitle: 'No routes yet',
   emptyBody:
     'Bring a route from any planner, then feel its hills and gravel on the trainer or follow it outdoors. FIT and TCX courses work too.',
-  emptyBodyWithoutFiles: 'Import from your route service, or pair this device with one that has your routes.',
+  emptyBodyWithoutFiles: 'Link a phone or computer in Profile, under Devices, and its routes appear here.',
   importGpx: 'Import GPX',
   importFromService: 'Import from route service',
   importing: 'Importing route',
@@ -34,6 +34,7 @@ export const routes = {
     wall: '{{from}}%+',
   },
   profileHint: 'Tap the profile to read it. Drag across it to mark a surface.',
+  profileHintByRemote: 'Step along the profile to read it.',
   stepBack: 'Back along the route',
   stepOn: 'Further along the route',
   noSurfaces:
