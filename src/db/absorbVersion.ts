@@ -1,4 +1,6 @@
+import { measureRide, METRICS_VERSION } from '../domain/metrics/rideMetrics';
 import { isSameVersion, mergeVersions } from '../domain/records/merge';
+import { rideSchema, type Ride } from '../domain/records/ride';
 import type { RecordVersion } from '../domain/records/versions';
 import type { Reader, Transaction } from './database';
 import type { AnyRecordRepository } from './recordRepository';
@@ -23,6 +25,12 @@ export async function readWholeVersion(
   if (!version?.fields) return version;
   const unknown = await versionRepository.unknownFields(reader, repository.type, id);
   return { ...version, fields: { ...unknown, ...version.fields } };
+}
+
+/** Two devices may each have rescored a ride, and figures mixed field by field are true of neither. */
+async function scoreBlend(tx: Transaction, ride: Ride): Promise<void> {
+  if (ride.metricsVersion > METRICS_VERSION) return;
+  await rideRepository.update(tx, ride.id, measureRide(await rideRepository.samples(tx, ride.id), ride));
 }
 
 /**
@@ -58,5 +66,7 @@ export async function absorbVersion(
   const unknown = Object.entries(merged.fields).filter(([name]) => !Object.hasOwn(known, name));
   if (unknown.length > 0)
     await versionRepository.keepUnknownFields(tx, type, id, Object.fromEntries(unknown));
+  const isBlend = local && !isSameVersion(merged, incoming);
+  if (isBlend && type === rideRepository.type) await scoreBlend(tx, rideSchema.parse(known));
   return { outcome: local ? 'updated' : 'added', merged };
 }

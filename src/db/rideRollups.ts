@@ -1,3 +1,4 @@
+import { MAX_RIDE_DAYS } from '../domain/activity/timeline';
 import { mergeBests } from '../domain/metrics/bests';
 import { findCopies } from '../domain/metrics/overlap';
 import { shiftDate, type LocalDate } from '../utils/localDate';
@@ -11,9 +12,10 @@ const monthOf = (date: LocalDate): string => date.slice(0, 7);
 async function refreshCopiesAround(tx: Transaction, date: LocalDate): Promise<LocalDate[]> {
   const nearby = await rideRepository.selectFields(
     tx,
-    ['id', 'localDate', 'startAt', 'elapsedS', 'durationS', 'tssSource'],
-    'WHERE local_date BETWEEN ? AND ?',
-    [shiftDate(date, -2), shiftDate(date, 2)],
+    ['id', 'localDate', 'startAt', 'elapsedS', 'durationS', 'tssSource', 'breaksS', 'isEbike', 'workout'],
+    // A ride of several days may have started long before.
+    'WHERE local_date BETWEEN ? AND ? AND start_at + elapsed_s * 1000 > ?',
+    [shiftDate(date, -2 - MAX_RIDE_DAYS), shiftDate(date, 2), Date.parse(shiftDate(date, -2))],
   );
   const copies = findCopies(nearby);
   const [from, to] = [shiftDate(date, -1), shiftDate(date, 1)];

@@ -89,7 +89,10 @@ export async function wireSync(app: Core & RiderParts): Promise<SyncParts> {
   app.onStop(engine.stop);
   app.onStop(linking.cancel);
   app.onErase(async () => {
-    await group.leave();
+    // A full disk is a reason to erase, and the database that could not be written goes next.
+    await group.leave().catch((error: unknown) => {
+      if (!(error instanceof Refusal)) throw error;
+    });
     await membership.keyring.keepOnly([]);
   });
 

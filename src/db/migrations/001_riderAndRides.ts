@@ -54,6 +54,7 @@ CREATE TABLE rides (
   elapsed_s INTEGER NOT NULL,
   duration_s INTEGER NOT NULL,
   moving_s INTEGER NOT NULL,
+  breaks_s TEXT NOT NULL,
   distance_m REAL NOT NULL,
   gain_m REAL NOT NULL,
   gain_approximate INTEGER NOT NULL,
@@ -101,11 +102,15 @@ CREATE TABLE ride_months (
   bests TEXT NOT NULL
 );
 
+-- A change marks the ride's date, and those of any rides that start while it lasts.
 CREATE TABLE outdated_ride_dates (local_date TEXT NOT NULL);
 CREATE TRIGGER ride_added AFTER INSERT ON rides
-  BEGIN INSERT INTO outdated_ride_dates VALUES (new.local_date); END;
+  BEGIN INSERT INTO outdated_ride_dates SELECT new.local_date UNION SELECT local_date FROM rides
+    WHERE start_at BETWEEN new.start_at AND new.start_at + new.elapsed_s * 1000; END;
 CREATE TRIGGER ride_changed AFTER UPDATE ON rides
-  BEGIN INSERT INTO outdated_ride_dates VALUES (old.local_date), (new.local_date); END;
+  BEGIN INSERT INTO outdated_ride_dates SELECT old.local_date UNION SELECT new.local_date UNION SELECT local_date FROM rides
+    WHERE start_at BETWEEN new.start_at AND new.start_at + new.elapsed_s * 1000; END;
 CREATE TRIGGER ride_removed AFTER DELETE ON rides
-  BEGIN INSERT INTO outdated_ride_dates VALUES (old.local_date); END
+  BEGIN INSERT INTO outdated_ride_dates SELECT old.local_date UNION SELECT local_date FROM rides
+    WHERE start_at BETWEEN old.start_at AND old.start_at + old.elapsed_s * 1000; END
 `;

@@ -14,17 +14,21 @@ export interface MonthLoad {
 
 /** Reads what the coach and the Rider Profile need, without touching samples or old rides. */
 export const fitnessRepository = {
-  /** The curves that may hold a best: no e-bike's, and none that the rider excluded. */
+  /** The curves that may hold a best: none from an outing on an e-bike, and none that the rider excluded. */
   async curvesBetween(reader: Reader, from: LocalDate, to: LocalDate): Promise<RideCurve[]> {
-    const rows = await reader.all<{ id: string; curve: string; purpose: string | null }>(
-      `SELECT id, curve, json_extract(workout, '$.purpose') AS purpose FROM rides
-       WHERE local_date BETWEEN ? AND ? AND NOT is_ebike AND NOT excluded_from_bests AND curve <> '[]'
+    const rows = await reader.all<{ id: string; curve: string; isRampTest: number }>(
+      `SELECT id, curve, isRampTest FROM rides JOIN (
+         SELECT id, max(is_ebike) OVER outing AS hadMotor,
+           max(json_extract(workout, '$.purpose') IS 'ramp_test') OVER outing AS isRampTest
+         FROM rides LEFT JOIN ride_copies USING (id) WHERE local_date BETWEEN ? AND ?
+         WINDOW outing AS (PARTITION BY coalesce(counted_ride_id, id))) USING (id)
+       WHERE NOT hadMotor AND NOT excluded_from_bests AND curve <> '[]'
        ORDER BY local_date, start_at, id`,
       [from, to],
     );
-    return rows.map(({ id, curve, purpose }) => ({
+    return rows.map(({ id, curve, isRampTest }) => ({
       ...bestsOfRide(id, JSON.parse(curve) as number[]),
-      isRampTest: purpose === 'ramp_test',
+      isRampTest: isRampTest === 1,
     }));
   },
 

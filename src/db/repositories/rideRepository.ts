@@ -32,6 +32,7 @@ const rides = createRecordRepository<Ride>({
     elapsedS: 'plain',
     durationS: 'plain',
     movingS: 'plain',
+    breaksS: 'json',
     distanceM: 'plain',
     gainM: 'plain',
     gainApproximate: 'flag',

@@ -73,6 +73,7 @@ export function measureRide(samples: Samples, { ftpW, riderMaxHr, isEbike }: Sco
   return {
     durationS: samples.length,
     movingS,
+    breaksS: tally.breaksS,
     avgPowerW: power?.mean ?? null,
     maxPowerW: power?.highest ?? null,
     workKj: power && tally.work[tally.work.length - 1] / 1000,

@@ -2,6 +2,7 @@ import { CHANNELS, type Samples } from '../samples';
 import { MAX_REAL_POWER_W } from './power';
 
 const MOVING_SPEED = 1 * CHANNELS.speedMs.scale;
+const SHORTEST_BREAK_S = 600;
 
 /** Seconds spent at each whole value. Means, peaks and zones come from this, not from another pass. */
 export type Histogram = Uint32Array;
@@ -18,6 +19,7 @@ export interface Tally {
   maxSpeedMs: number | null;
   movingS: number;
   movingWithPowerS: number;
+  breaksS: [from: number, to: number][];
 }
 
 function topSpeed({ speedMs, length }: Samples): number {
@@ -59,6 +61,7 @@ export function tallySamples(samples: Samples): Tally {
   const power = new Uint32Array(MAX_REAL_POWER_W + 1);
   const heartRate = new Uint32Array(256);
   const cadence = new Uint32Array(256);
+  const breaksS: Tally['breaksS'] = [];
   let readings = 0;
   let joules = 0;
   let workedS = 0;
@@ -77,7 +80,10 @@ export function tallySamples(samples: Samples): Tally {
         ? speed >= MOVING_SPEED && speed !== noSpeed
         : (isReal && reading > 0) || (turns > 0 && turns !== noCadence);
     const clockS = timeS[index] - firstS;
-    if (clockS > workedS) work.fill(joules, workedS, clockS + 1);
+    if (clockS > workedS) {
+      work.fill(joules, workedS, clockS + 1);
+      if (clockS - workedS >= SHORTEST_BREAK_S) breaksS.push([firstS + workedS, firstS + clockS]);
+    }
     if (isReal) {
       watts[readings++] = reading;
       power[reading]++;
@@ -110,6 +116,7 @@ export function tallySamples(samples: Samples): Tally {
     maxSpeedMs: top > 0 ? top / CHANNELS.speedMs.scale : null,
     movingS: movingWithPowerS + movingWithoutPowerS,
     movingWithPowerS,
+    breaksS,
   };
 }
 

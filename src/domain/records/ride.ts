@@ -55,6 +55,8 @@ const rideMetricsSchema = z.object({
   /** Timer time: pauses are left out. */
   durationS: z.number(),
   movingS: z.number(),
+  /** Pauses long enough to hold another ride, as seconds on the clock. */
+  breaksS: z.array(z.tuple([z.number(), z.number()])),
   avgPowerW: figure,
   maxPowerW: figure,
   workKj: figure,

@@ -1,25 +1,16 @@
 import { absorbVersion } from '../../db/absorbVersion';
 import type { Database, Transaction } from '../../db/database';
 import { deliveryRepository } from '../../db/repositories/deliveryRepository';
-import { versionRepository } from '../../db/repositories/versionRepository';
+import { placeFor } from '../../db/placeFor';
+import { ftpRepository, riderRepository } from '../../db/repositories/riderRepository';
 import { expandPayload } from '../../domain/records/payload';
 import { restamp } from '../../domain/records/versions';
-import { derivedId } from '../../utils/derivedId';
 import { Refusal } from '../../utils/refusal';
 import type { PagedRecord, VerifiedBackup } from './readBackup';
 import type { OnShare } from './writeBackup';
 
 /** The new id of each record that had been deleted here, by its id in the backup. */
 type Revived = Map<unknown, string>;
-
-/**
- * A delete is final for its id, on every synced device, so such a record returns under another. That id is
- * derived, so a second restore finds the record and does not add it again.
- */
-async function placeFor(tx: Transaction, type: string, id: string): Promise<{ id: string; isNew: boolean }> {
-  const stored = await versionRepository.get(tx, type, id);
-  return stored?.deleted ? placeFor(tx, type, derivedId(`restored ${id}`)) : { id, isNew: !stored };
-}
 
 /** True if the record is new to this device. */
 async function restoreRecord(
@@ -30,13 +21,22 @@ async function restoreRecord(
   // Services know a ride by its id, so sending it under a new one would make a second activity.
   if (record.type === deliveryRepository.type && revived.has(record.fields.rideId)) return false;
   const { id, isNew } = await placeFor(tx, record.type, record.id);
+  if (id !== record.id && record.type === ftpRepository.type) {
+    // It was replaced by a second value on its day, not lost.
+    if ((await ftpRepository.log(tx)).some(({ date }) => date === record.fields.date)) return false;
+  }
   if (id !== record.id) revived.set(record.id, id);
   const fields = Object.fromEntries(
     Object.entries(record.fields).map(([name, value]) => [name, revived.get(value) ?? value]),
   );
+  // Its owner may be the phone that was lost.
+  if (isNew && record.type === deliveryRepository.type && fields.status === 'pending')
+    fields.ownerDeviceId = null;
   const relinked = Object.keys(fields).filter((name) => fields[name] !== record.fields[name]);
   // One tick past the backup's own stamp: enough to replace the dead link, and not a later choice.
   const stamps = restamp(record.stamps, relinked, [0, '']);
+  // Onboarding answers all carry time 0: this device's stay, rather than whichever has the higher id.
+  if (!isNew && record.type === riderRepository.type) stamps.created = [0, ''];
   const payload = isNew && compressedPayload ? expandPayload(compressedPayload) : undefined;
   const { merged } = await absorbVersion(tx, { ...record, id, fields, stamps }, payload);
   if (!merged) throw new Refusal('backup.damaged');

@@ -95,7 +95,7 @@ async function editRide(tx: Transaction, id: string, edits: RideEdits): Promise<
   await rideRepository.update(tx, id, edits);
   const { type = before.type, bikeId = before.bikeId } = edits;
   // A ride remembers that it was on an e-bike after that bike is deleted.
-  if (type === before.type && bikeId === before.bikeId) return;
+  if ((type === 'ebike') === (before.type === 'ebike') && bikeId === before.bikeId) return;
   const isEbike = await ridesOnEbike(tx, { type, bikeId });
   if (isEbike !== before.isEbike) await rescore(tx, before, { isEbike });
 }

@@ -1,4 +1,5 @@
 import type { Database } from '../../db/database';
+import { placeFor } from '../../db/placeFor';
 import { deletedRideRepository } from '../../db/repositories/deletedRideRepository';
 import { rideRepository } from '../../db/repositories/rideRepository';
 import type { Ride } from '../../domain/records/ride';
@@ -22,7 +23,7 @@ export interface DeletedRideService {
 
 export function createDeletedRideService(
   db: Database,
-  { clock, random }: Pick<CorePorts, 'clock' | 'random'>,
+  { clock }: Pick<CorePorts, 'clock'>,
 ): DeletedRideService {
   const expiredUntil = (): number => clock.now() - KEPT_DAYS * DAY_MS;
   return {
@@ -40,7 +41,9 @@ export function createDeletedRideService(
           const kept = await deletedRideRepository.take(tx, id);
           if (!kept) throw new Refusal('errors.gone');
           // A tombstone is for ever, so the ride comes back under a new id.
-          await rideRepository.insert(tx, { ...kept.ride, id: random.uuid() }, { payload: kept.packed });
+          const place = await placeFor(tx, rideRepository.type, id);
+          if (place.isNew)
+            await rideRepository.insert(tx, { ...kept.ride, id: place.id }, { payload: kept.packed });
         });
         await clock.breathe();
       }
