@@ -3,7 +3,6 @@ import { draftOf, ridden } from '../dev/testing/ridden';
 import { startTestDevice } from '../dev/testing/testDevice';
 
 const total = async ({ app }) => Math.round((await app.fitness.dailyLoad()).tss.reduce((a, b) => a + b));
-const count = async ({ app }) => (await app.db.first('SELECT count(*) n FROM rides')).n;
 const W200 = { powerW: 200 };
 
 test('a ride made during another ride’s pause counts', async () => {

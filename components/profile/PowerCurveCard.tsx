@@ -89,6 +89,7 @@ export function PowerCurveCard({
       title={t('fitness.curveTitle')}
       accessory={
         <SegmentedControl
+          snug
           label={t('fitness.powerUnit')}
           choices={units}
           value={isPerKg}

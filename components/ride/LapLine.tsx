@@ -54,7 +54,7 @@ export function LapLine(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  line: { flexShrink: 1, paddingLeft: SPACE.xs },
-  lap: { flexGrow: 1, flexShrink: 1 },
+  line: { flexShrink: 1, justifyContent: 'space-between', paddingLeft: SPACE.xs },
+  lap: { flexShrink: 1 },
   whole: { flexShrink: 0 },
 });

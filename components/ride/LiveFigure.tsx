@@ -97,7 +97,7 @@ function FittedNumber({ box, value, unit, sizedFor }: FittedNumberProps): ReactN
     Math.floor(Math.min(box.height, roomForDigits / Math.max(emsOf(value), emsOf(sizedFor)))),
   );
   return (
-    <View style={[styles.number, { gap: unitSize / 4 }]}>
+    <View style={[styles.number, { gap: unitSize / 4, height: fontSize * 1.2 }]}>
       <Text
         variant="display"
         tone={isKnown ? 'text' : 'muted'}

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useAnnouncement } from '../../src/hooks/useAnnouncement';
 import { usePalette } from '../../src/hooks/usePalette';
 import { RADIUS, SPACE, tint, type Tone } from '../../src/theme';
 import { Icon, type IconName } from './Icon';
@@ -25,10 +26,12 @@ interface BannerProps {
 /** A message that stays for as long as it is true. */
 export function Banner({ kind = 'info', title, detail, children }: BannerProps): ReactNode {
   const { icon, tone } = NOTICE_LOOKS[kind];
+  const isProblem = kind === 'error' || kind === 'warning';
+  useAnnouncement(isProblem ? title : undefined);
   const color = usePalette()[tone];
   return (
     <Stack
-      role={kind === 'error' || kind === 'warning' ? 'alert' : undefined}
+      role={isProblem ? 'alert' : undefined}
       style={[styles.banner, { backgroundColor: tint(color, 0.1), borderColor: tint(color, 0.5) }]}
     >
       <Row style={styles.message}>

@@ -26,7 +26,7 @@ interface ChipProps {
   selected?: boolean;
   onPress(): unknown;
   role?: 'button' | 'radio' | 'checkbox';
-  shape?: 'chip' | 'segment';
+  shape?: 'chip' | 'segment' | 'snugSegment';
 }
 
 export function Chip({
@@ -79,13 +79,21 @@ export function ChipGroup<Value>(props: ChoicesProps<Value>): ReactNode {
   );
 }
 
-export function SegmentedControl<Value>(props: ChoicesProps<Value>): ReactNode {
+/** Beside other content, pass `snug`: on a phone, growing segments would take the whole row. */
+export function SegmentedControl<Value>(props: ChoicesProps<Value> & { snug?: boolean }): ReactNode {
   return (
     <View role="radiogroup" aria-label={props.label} style={useStyles().track}>
-      {radios(props, 'segment')}
+      {radios(props, props.snug ? 'snugSegment' : 'segment')}
     </View>
   );
 }
+
+const SEGMENT = {
+  flexShrink: 1,
+  paddingHorizontal: SPACE.sm,
+  borderRadius: RADIUS.button - 1,
+  borderColor: 'transparent',
+};
 
 const useStyles = themedStyles((palette) => ({
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
@@ -105,13 +113,7 @@ const useStyles = themedStyles((palette) => ({
     maxWidth: '100%',
   },
   chip: { paddingHorizontal: SPACE.md, borderRadius: SPACE.lg, borderColor: palette.border },
-  segment: {
-    flexGrow: 1,
-    flexShrink: 1,
-    flexBasis: 'auto',
-    paddingHorizontal: SPACE.sm,
-    borderRadius: RADIUS.button - 1,
-    borderColor: 'transparent',
-  },
+  segment: { ...SEGMENT, flexGrow: 1 },
+  snugSegment: SEGMENT,
   selected: { borderColor: palette.primary, backgroundColor: tint(palette.primary) },
 }));

@@ -5,8 +5,8 @@ import { usePalette } from '../../src/hooks/usePalette';
 import { RADIUS, tint, type Tone } from '../../src/theme';
 import { Icon, type IconName } from './Icon';
 
-// A thumbnail can arrive in a backup file, and richer SVG could load an image from anywhere.
-const ONE_PATH = /^<svg[^<>(]*><path[^<>(]*\/><\/svg>$/;
+// A thumbnail can arrive in a backup. Richer SVG could load an image, and a malformed path crashes Android.
+const ONE_PATH = /^<svg[^<>(]*><path d="(M\d+ \d+( \d+ \d+|[VH]\d+)*Z?)+"[^<>(]*\/><\/svg>$/;
 
 interface ThumbnailProps {
   svg: string | null;

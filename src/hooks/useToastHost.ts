@@ -1,7 +1,7 @@
 import { useEffect, useId } from 'react';
-import { AccessibilityInfo } from 'react-native';
 import { useStore } from 'zustand';
 import type { Notice } from '../store/noticeStore';
+import { useAnnouncement } from './useAnnouncement';
 import { useApp } from './useApp';
 
 const SHOWN_MS = 2600;
@@ -11,6 +11,7 @@ export function useToastHost(): Notice | null {
   const { notices } = useApp();
   const id = useId();
   const notice = useStore(notices, (state) => (state.hosts.at(-1) === id ? state.notice : null));
+  useAnnouncement(notice?.title);
 
   useEffect(() => {
     notices.setState(({ hosts }) => ({ hosts: [...hosts, id] }));
@@ -19,7 +20,6 @@ export function useToastHost(): Notice | null {
 
   useEffect(() => {
     if (!notice) return;
-    AccessibilityInfo.announceForAccessibility(notice.title);
     const isProblem = notice.kind === 'error' || notice.kind === 'warning';
     const timer = setTimeout(
       () => notices.setState({ notice: null }),

@@ -17,4 +17,6 @@ export interface Files {
   pick(options: { multiple: boolean }): Promise<PickedFile[]>;
   /** The share sheet on a phone, a download in a browser. */
   share(file: OutgoingFile): Promise<void>;
+  /** Deletes the copies that a phone keeps of what was picked and shared. */
+  discardCopies?(): void;
 }

@@ -31,4 +31,5 @@ export async function eraseInstallation(ports: CorePorts): Promise<void> {
     await ports.sql.remove(databaseFileOf(generation));
   }
   await ports.settings.clear();
+  ports.files?.discardCopies?.();
 }

@@ -33,6 +33,7 @@ export async function wireBackup({
     db,
     today,
     clock: ports.clock,
+    device: ports.device,
     showWork: (work) => backupWork.setState({ work }),
     log: backupLog.setState,
     afterRestore: rides.rescoreOutdated,

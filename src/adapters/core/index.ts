@@ -9,6 +9,8 @@ import { storedSettings, systemNetwork, systemRandom } from './system';
 
 export function createCoreAdapters(): CorePorts {
   const hasFilePicker = systemDevice.kind !== 'tv' && systemDevice.kind !== 'watch';
+  // Not sooner: the app that a file was shared with may read it long after the sheet has closed.
+  systemFiles.discardCopies?.();
   return {
     clock: systemClock,
     random: systemRandom,

@@ -1,6 +1,7 @@
 import type { Database } from '../../db/database';
 import type { Clock } from '../../ports/clock';
 import type { Files, PickedFile } from '../../ports/files';
+import type { Device } from '../../ports/system';
 import type { LocalDate } from '../../utils/localDate';
 import { verifyBackup, type VerifiedBackup } from './readBackup';
 import { restoreRecords } from './restoreRecords';
@@ -27,6 +28,7 @@ export interface Safekeeping {
 interface Dependencies {
   db: Database;
   clock: Clock;
+  device: Device;
   today(): LocalDate;
   showWork(work: BackupWork | null): void;
   log(changes: Partial<BackupLog>): void;
@@ -36,6 +38,7 @@ interface Dependencies {
 export function createSafekeeping({
   db,
   clock,
+  device,
   today,
   showWork,
   log,
@@ -45,6 +48,7 @@ export function createSafekeeping({
     task: BackupWork['task'],
     work: (onShare: OnShare) => Promise<Result>,
   ): Promise<Result> {
+    const letSleep = device.keepAwake();
     let shownShare = 0;
     showWork({ task, share: 0 });
     try {
@@ -54,6 +58,7 @@ export function createSafekeeping({
       });
     } finally {
       showWork(null);
+      letSleep();
     }
   }
 
