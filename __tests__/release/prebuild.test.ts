@@ -19,6 +19,7 @@ describe('Android', () => {
     'RECEIVE_BOOT_COMPLETED',
     'BLUETOOTH_SCAN',
     'BLUETOOTH_CONNECT',
+    'POST_NOTIFICATIONS',
     'VIBRATE',
     'health.WRITE_EXERCISE',
     'health.WRITE_EXERCISE_ROUTE',

@@ -4,6 +4,7 @@ import {
   requestForegroundPermissionsAsync,
   type LocationPermissionResponse,
 } from 'expo-location';
+import { PermissionsAndroid, Platform } from 'react-native';
 import type { Location } from '../../ports/recording';
 import type { PermissionState } from '../../ports/system';
 import { watchFixes } from './watchFixes';
@@ -16,12 +17,19 @@ function stateOf({ status, ios, android }: LocationPermissionResponse): Permissi
 
 const status = async (): Promise<PermissionState> => stateOf(await getForegroundPermissionsAsync());
 
+async function ask(): Promise<PermissionState> {
+  const state = stateOf(await requestForegroundPermissionsAsync());
+  // From Android 13 the notification that leads back to a ride needs a permission of its own.
+  if (state === 'granted' && Platform.OS === 'android' && Platform.Version >= 33)
+    await PermissionsAndroid.request(PermissionsAndroid.PERMISSIONS.POST_NOTIFICATIONS);
+  return state;
+}
+
 export const systemLocation: Location = {
   permission: {
     status,
     // On Android even a needless request pauses the app, and a paused app may not start a ride's service.
-    request: async () =>
-      (await status()) === 'granted' ? 'granted' : stateOf(await requestForegroundPermissionsAsync()),
+    request: async () => ((await status()) === 'granted' ? 'granted' : ask()),
   },
   isSwitchedOn: hasServicesEnabledAsync,
   watch: watchFixes,
