@@ -1,5 +1,5 @@
 /** Each server that `npm run dev` starts listens this far above the app's port. */
-export const PORT_OFFSETS = { services: 1, sync: 2, watch: 3, production: 4 } as const;
+export const PORT_OFFSETS = { services: 1, sync: 2, production: 3 } as const;
 
 export type Neighbour = keyof typeof PORT_OFFSETS;
 

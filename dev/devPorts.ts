@@ -12,11 +12,13 @@ import { neighbourUrl } from './addresses';
 import { createAdjustableClock, type AdjustableClock } from './core/adjustableClock';
 import { servicesAt } from './deliveries/services';
 import { createStandIns, type Controls } from './standIns';
+import { createCompanion, type Companion } from './watch/companion';
 
 export const DEVICE_KIND_KEY = 'dev.deviceKind';
 
 export interface DevControls extends Controls {
   clock: AdjustableClock;
+  companion: Companion;
 }
 
 function appPort(): number {
@@ -38,13 +40,15 @@ export async function createDevPorts(): Promise<{ ports: Ports; controls: DevCon
   const clock = await createAdjustableClock(real.clock, persistedStoresIn(real.settings, console.error));
   const addresses = { services: neighbourUrl(appPort(), 'services'), sync: neighbourUrl(appPort(), 'sync') };
   const { ports, controls } = await createStandIns({ ...real, clock }, addresses);
+  const companion = await createCompanion({ ...real, clock });
   return {
     ports: {
       ...createMapsAdapters(ports),
       ...createDesktopAdapters(ports),
       ...ports,
-      services: servicesAt(addresses.services, ports, authorizeInBrowser),
+      services: ports.services && servicesAt(addresses.services, ports, authorizeInBrowser),
+      wearLink: companion.phoneEnd,
     },
-    controls: { ...controls, clock },
+    controls: { ...controls, clock, companion },
   };
 }

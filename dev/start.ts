@@ -13,7 +13,11 @@ async function main(): Promise<void> {
     },
   );
   console.log(
-    [`Cobblewatt: http://localhost:${port}`, ...neighbours.map(({ description }) => description)].join('\n'),
+    [
+      `Cobblewatt: http://localhost:${port}`,
+      'Watch: press "Show watch" at the top of that page',
+      ...neighbours.map(({ description }) => description),
+    ].join('\n'),
   );
 
   for (const signal of ['SIGINT', 'SIGTERM'] as const) process.on(signal, () => expo.kill(signal));
