@@ -19,7 +19,7 @@ export default {
     versionCode: 1_000_001,
     allowBackup: false,
     adaptiveIcon: { foregroundImage: '../assets/images/adaptive-icon.png', backgroundColor: BLACK },
-    permissions: ['android.permission.RECEIVE_BOOT_COMPLETED'],
+    permissions: ['android.permission.RECEIVE_BOOT_COMPLETED', 'android.permission.POST_NOTIFICATIONS'],
     blockedPermissions: product.android.blockedPermissions,
   },
   plugins: [

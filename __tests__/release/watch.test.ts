@@ -71,6 +71,7 @@ describe('the watch’s Android project', () => {
         'FOREGROUND_SERVICE_HEALTH',
         'RECEIVE_BOOT_COMPLETED',
         'WAKE_LOCK',
+        'POST_NOTIFICATIONS',
         'BLUETOOTH_CONNECT',
         'health.READ_HEART_RATE',
       ]),

@@ -28,8 +28,8 @@ const controlsOver = (bridge: WearBridge): WristControls => ({
 const sparingScreen = (device: Device, bridge: WearBridge): Device => ({
   ...device,
   keepAwake() {
-    bridge.holdProcessor(true);
-    return () => bridge.holdProcessor(false);
+    bridge.holdWakeLock(true);
+    return () => bridge.holdWakeLock(false);
   },
 });
 
