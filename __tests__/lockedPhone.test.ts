@@ -13,3 +13,13 @@ test('a locked phone records on without repainting, and catches up when it is un
   setForeground(true);
   expect(app.liveRide.getState().ride.timerS).toBe(70);
 });
+
+test('an indoor ride holds the process from Start to End', async () => {
+  const release = jest.fn();
+  const holdProcess = jest.fn(() => release);
+  const { app } = await startTestDevice({ ports: { holdProcess } });
+  await app.recording.start({ kind: 'indoor' });
+  expect([holdProcess.mock.calls.length, release.mock.calls.length]).toEqual([1, 0]);
+  app.recording.end();
+  expect(release).toHaveBeenCalledTimes(1);
+});

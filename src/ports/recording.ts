@@ -22,4 +22,6 @@ export interface RecordingPorts {
   /** Absent on a TV. */
   location?: Location;
   barometer?: Barometer;
+  /** Keeps Android from freezing the app behind another, as a ride's location service does outdoors. */
+  holdProcess?(): Unsubscribe;
 }

@@ -68,7 +68,7 @@ export function openRideInputs(
     sensors.onReading(() => onInput()),
     ...(kind === 'outdoor'
       ? [watchLocation(sources, 'ride', { onFixes: onInput, onProblem }), barometer?.watch(onPressure)]
-      : []),
+      : [sources.holdProcess?.()]),
   ];
 
   return {
