@@ -31,7 +31,7 @@ test('a rider sends an imported ride to the health store from History', async ()
   renderApp(device);
   fireEvent.press(await screen.findByLabelText('History'));
   await press(/Test ride/);
-  await press('Send, Health store');
+  fireEvent.press(await screen.findByRole('button', { name: 'Send, Health store' }));
   await act(device.app.deliveries.flush);
   expect(await screen.findByText('It has this ride')).toBeOnTheScreen();
 });

@@ -5,6 +5,7 @@ import { UNBLOCKED_BY, type Outlet, type Readiness } from '../../src/domain/deli
 import type { ServiceId } from '../../src/domain/records/delivery';
 import { useConnection } from '../../src/hooks/deliveries/useConnection';
 import { useOpenOutlet } from '../../src/hooks/deliveries/useOutlets';
+import { useDevice } from '../../src/hooks/useDevice';
 import type { Tone } from '../../src/theme';
 import { Button, Card, ConfirmDialog, Divider, Pill, Row, Stack, SwitchRow, Text } from '../ui';
 import { DESTINATION_LOOKS, REMEDY_ICONS } from './looks';
@@ -98,10 +99,13 @@ function ConnectionSettings({ id, outlet }: { id: ServiceId; outlet: Outlet }): 
 
 export function ServiceCard({ id, outlet }: { id: ServiceId; outlet: Outlet }): ReactNode {
   const { t } = useTranslation();
+  const { kind } = useDevice();
   const { readiness } = outlet;
   return (
     <OutletCard outlet={outlet}>
-      {readiness === 'absent' && <Text tone="muted">{t('connections.absent')}</Text>}
+      {readiness === 'absent' && (
+        <Text tone="muted">{t(kind === 'tv' ? 'connections.absentOnTv' : 'connections.absent')}</Text>
+      )}
       {readiness === 'needsSignIn' && <Text tone="muted">{t('connections.expired')}</Text>}
       <OpenOutletButton outlet={outlet} />
       {(readiness === 'ready' || readiness === 'needsSignIn') && (

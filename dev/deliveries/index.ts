@@ -39,7 +39,10 @@ export async function createDeliveriesStandIns({
 
   return {
     ports: {
-      services: address ? servicesAt(address, ports, authorizeWithTestLogin(ports.random)) : undefined,
+      services:
+        address && kind !== 'tv'
+          ? servicesAt(address, ports, authorizeWithTestLogin(ports.random))
+          : undefined,
       healthStore: kind === 'phone' || kind === 'tablet' ? health : undefined,
       entitlements,
     },

@@ -9,7 +9,8 @@ import { BUILD_SERVICES } from './serviceSettings';
 export function createDeliveriesAdapters(core: CorePorts): DeliveriesPorts {
   const { kind } = core.device;
   return {
-    services: createHttpServices(BUILD_SERVICES, core, authorizeInBrowser),
+    // Android TV has no browser to sign in with.
+    services: kind === 'tv' ? undefined : createHttpServices(BUILD_SERVICES, core, authorizeInBrowser),
     healthStore: kind === 'phone' || kind === 'tablet' ? createHealthStore(core) : undefined,
     entitlements: everythingIncluded,
   };

@@ -87,6 +87,7 @@ export const connections = {
     denied: 'Off',
   },
   absent: 'This build of Cobblewatt does not include this service.',
+  absentOnTv: 'A TV cannot sign in to services. Link a phone, and send rides from its History.',
   expired: 'Your sign-in has expired. Uploads wait here until you sign in again.',
   autoUpload: 'Upload automatically',
   autoUploadOn: 'Each new ride, with its bike and type',
@@ -112,7 +113,7 @@ export const connections = {
 } as const;
 
 export const serviceRoutes = {
-  absentTitle: 'No route service in this build',
+  absentTitle: 'No route service here',
   absentBody: 'Export the route from your planner as GPX, then choose Import GPX on the Routes tab.',
   absentBodyWithoutFiles: 'Import the route on a linked phone or computer, and it appears here.',
   backToRoutes: 'Back to Routes',
