@@ -7,6 +7,7 @@ export interface MemoryDisk extends SqlDriver {
   beforeStatement?(statement: string): void;
   /** Open transactions are lost, and no connection made so far ever answers again. */
   cutOff(): void;
+  bytesOf(fileName: string): Uint8Array;
 }
 
 const engine = initSqlJs();
@@ -47,6 +48,7 @@ export function createMemoryDisk(contents: Record<string, Uint8Array> = {}): Mem
       return connect(database);
     },
     remove: async (fileName) => void databases.delete(fileName),
+    bytesOf: (fileName) => databases.get(fileName)?.export() ?? new Uint8Array(),
     cutOff() {
       life++;
       // The savepoint opens a transaction if there is none, so that the rollback always has one.
