@@ -17,6 +17,8 @@ export interface ImportedRide extends Pick<Activity, 'name' | 'utcOffsetMin' | '
 const MAX_LAST_PAUSE_S = 3000;
 // Faster than all but the best runners.
 const CYCLING_PACE_MS = 4.5;
+// Later laps become one stretch to the finish.
+const MAX_LAPS = 2000;
 const PLAUSIBLE_FTP_W = { lowest: 40, highest: 700 };
 
 function secondsOf(activity: Activity): Reading[] {
@@ -35,7 +37,7 @@ function secondsOf(activity: Activity): Reading[] {
 
 function lapsOf(activity: Activity, rideStartS: number, elapsedS: number): Lap[] {
   const laps: Lap[] = [];
-  for (const lap of activity.laps) {
+  for (const lap of activity.laps.slice(0, MAX_LAPS)) {
     const [startS, endS] = [laps.at(-1)?.endS ?? 0, lap.endS - rideStartS];
     if (endS > startS && endS <= elapsedS) laps.push({ index: laps.length, startS, endS, label: lap.label });
   }

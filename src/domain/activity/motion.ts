@@ -10,6 +10,7 @@ const LOST_FIX_S = 5;
 const VISIBLE_JUMP_M = 25;
 const ODOMETER_RESET_M = 100;
 const SPEED_REACH_S = 2;
+const NO_BYTE_READING = 255;
 
 const isLocated = (reading: Reading): reading is Reading & Position =>
   reading.lat !== undefined && reading.lon !== undefined;
@@ -19,6 +20,9 @@ export function forgetImpossible(readings: readonly Reading[]): void {
   for (const reading of readings) {
     const isReal = isLocated(reading) && isOnEarth(reading) && (reading.lat !== 0 || reading.lon !== 0);
     if (!isReal) reading.lat = reading.lon = undefined;
+    // Converters copy FIT's "no reading" into GPX and TCX as it stands.
+    if (reading.heartRate === NO_BYTE_READING) reading.heartRate = undefined;
+    if (reading.cadence === NO_BYTE_READING) reading.cadence = undefined;
     if (!isRealHeight(reading.elevationM ?? 0)) reading.elevationM = undefined;
   }
 }

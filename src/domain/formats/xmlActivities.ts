@@ -1,11 +1,13 @@
 import { sum } from '../../utils/numbers';
 import { Refusal } from '../../utils/refusal';
 import type { Sliced } from '../../utils/sliced';
-import type { Activity } from '../activity/activity';
+import type { Activity, Reading } from '../activity/activity';
 import { lapSchema } from '../records/ride';
 import { decimalIn } from './text';
 import { childOf, childrenOf, parseBulkXml, textOf, visitBelow, type XmlElement } from './xml';
 import { readXmlPoint, secondsIn } from './xmlPoints';
+
+const LONGEST_STOP_S = 6 * 3600;
 
 function figureIn(parent: XmlElement | undefined, name: string): number | undefined {
   const value = decimalIn(textOf(childOf(parent, name)));
@@ -29,25 +31,31 @@ function ownFacts(facts: XmlElement | undefined): Omit<Activity, 'sport' | 'read
   };
 }
 
-/** A GPX file is one recording, stopped and started again between its segments. */
+/** Tracks are one recording, stopped and started again, until the sport changes or the night comes between. */
 export function* readGpxActivities(text: string): Sliced<Activity[]> {
   const { root, itemsIn } = yield* parseBulkXml(text, ['trkpt', 'rtept', 'unlocated'], readXmlPoint);
-  const tracks = childrenOf(root, 'trk');
-  const segments = tracks.flatMap((track) => childrenOf(track, 'trkseg'));
-  const readings = segments.flatMap((segment) => {
+  const readingsOf = (segment: XmlElement): Reading[] => {
     const own = [segment, ...childrenOf(segment, 'extensions')].flatMap(itemsIn);
     if (own.length > 0) own.reduce((first, next) => (next.timeS < first.timeS ? next : first)).resumes = true;
     return own;
-  });
-  if (readings.length === 0 && childOf(root, 'rte')) throw new Refusal('rideFiles.isRoute');
-  return [
-    {
-      ...ownFacts(childOf(tracks[0], 'extensions', 'cobblewatt')),
-      name: textOf(childOf(tracks[0], 'name')) || textOf(childOf(root, 'metadata', 'name')),
-      sport: textOf(childOf(tracks[0], 'type')),
-      readings,
-    },
-  ];
+  };
+  const fileTitle = textOf(childOf(root, 'metadata', 'name'));
+  const activities: Activity[] = [];
+  for (const track of childrenOf(root, 'trk')) {
+    const readings = childrenOf(track, 'trkseg').flatMap(readingsOf);
+    if (readings.length === 0) continue;
+    const sport = textOf(childOf(track, 'type'));
+    const open = activities.at(-1);
+    const isApart = Math.abs(readings[0].timeS - (open?.readings.at(-1)?.timeS ?? NaN)) > LONGEST_STOP_S;
+    if (open && !isApart && (sport === '' || sport === open.sport)) {
+      for (const reading of readings) open.readings.push(reading);
+    } else {
+      const name = textOf(childOf(track, 'name')) || fileTitle;
+      activities.push({ ...ownFacts(childOf(track, 'extensions', 'cobblewatt')), name, sport, readings });
+    }
+  }
+  if (activities.length > 0) return activities;
+  throw new Refusal(childOf(root, 'rte') ? 'rideFiles.isRoute' : 'rideFiles.noReadings');
 }
 
 export function* readTcxActivities(text: string): Sliced<Activity[]> {

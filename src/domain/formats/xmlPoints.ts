@@ -31,7 +31,8 @@ export function secondsIn(text: string): number {
   if (USUAL_TIME.test(text)) return Math.floor(Date.parse(text) / 1000);
   const tidied = text
     .toUpperCase()
-    .replace(/\s*(UTC|GMT|Z)$/, 'Z')
+    .replace(/\s+/g, ' ')
+    .replace(/ ?(UTC|GMT|Z)$/, 'Z')
     .replace(/\s(?=[+-])/, '');
   return Math.floor(parseISO(tidied, { in: utc }).getTime() / 1000);
 }

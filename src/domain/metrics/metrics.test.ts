@@ -189,3 +189,9 @@ test('of two recordings of one outing, the whole one with the better sensor coun
   expect(findCopies(rides)).toEqual(expected);
   expect(findCopies(rides.reverse())).toEqual(expected);
 });
+
+test('one old ride does not force a month of recovery', () => {
+  const season = Array.from({ length: 84 }, (_, day) => [90, 70, 90, 0, 160, 90, 0][day % 7]);
+  const forced = (tss) => loadByDay(tss).filter((load) => formOf(load) < -30).length;
+  expect([forced(season), forced([50, ...Array(1000).fill(0), ...season])]).toEqual([0, 0]);
+});

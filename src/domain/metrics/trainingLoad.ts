@@ -2,6 +2,8 @@ import { sum } from '../../utils/numbers';
 
 const FATIGUE_DAYS = 7;
 const FITNESS_DAYS = 42;
+// After this long, the rides are more likely missing from the app than never ridden.
+const FRESH_START_DAYS = 180;
 export const CALIBRATION_DAYS = 14;
 
 /** Fitness (CTL) and fatigue (ATL) at the close of a day. */
@@ -26,10 +28,16 @@ export function startingLoad(dailyTss: readonly number[]): Load {
 /** The closing load of each day, from one TSS per calendar day with rest days as 0. */
 export function loadByDay(dailyTss: readonly number[]): Load[] {
   let load = startingLoad(dailyTss);
-  return dailyTss.map((tss) => (load = loadAfterDay(load, tss)));
+  let idleDays = 0;
+  return dailyTss.map((tss, day) => {
+    if (tss > 0 && idleDays >= FRESH_START_DAYS)
+      load = startingLoad(dailyTss.slice(day, day + CALIBRATION_DAYS));
+    idleDays = tss > 0 ? 0 : idleDays + 1;
+    return (load = loadAfterDay(load, tss));
+  });
 }
 
 /** The load that the last day of `dailyTss` opens with: the day before's closing values. */
 export function openingLoad(dailyTss: readonly number[]): Load {
-  return dailyTss.slice(0, -1).reduce(loadAfterDay, startingLoad(dailyTss));
+  return loadByDay(dailyTss).at(-2) ?? startingLoad(dailyTss);
 }

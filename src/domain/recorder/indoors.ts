@@ -25,7 +25,8 @@ export interface Indoors extends IndoorView {
 
 /** `course` is null on a free ride, and for a recovered ride whose route has been deleted. */
 function placed(motion: Indoors, { fromM, toM }: RideSetup, course: Course | null): Indoors {
-  if (!course) return { ...motion, ...FLAT_ROAD, routeM: null };
+  if (!course)
+    return { ...motion, ...FLAT_ROAD, routeM: null, position: null, elevationM: null, headingDeg: null };
   const endM = Math.min(toM ?? Infinity, course.route.distanceM);
   const startM = clamp(fromM, 0, endM);
   const routeM = Math.min(startM + motion.distanceM, endM);

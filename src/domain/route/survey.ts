@@ -22,11 +22,27 @@ export interface SurveyedRoute {
 export const MAX_ROUTE_KM = 25_000;
 // A few bad fixes are passed over. More than this, and what is left would be another route.
 const MAX_STRAY_SHARE = 0.1;
+const WILD_DEGREES = 0.004;
+const WILD_RATIO = 20;
+// Surfaces are part of the route's record, which must fit in one sync blob and a backup's page.
+const MAX_SURFACE_CHANGES = 20_000;
 const POINTS_PER_SLICE = 10_000;
 const THUMBNAIL_POINTS = 600;
 
 const isOrigin = ({ lat, lon }: Position): boolean => lat === 0 && lon === 0;
 const isFarFromOrigin = ({ lat, lon }: Position): boolean => Math.abs(lat) > 1 || Math.abs(lon) > 1;
+
+/** A fix far from two neighbours that lie close together, on a line that is dense either side of them. */
+function isWild(point: PlottedPoint, index: number, part: PlottedPoint[]): boolean {
+  if (index < 2 || index > part.length - 3) return false;
+  const before = part[index - 1];
+  const after = part[index + 1];
+  if (Math.abs(point.lat - before.lat) + Math.abs(point.lon - before.lon) < WILD_DEGREES) return false;
+  // A planner's dead end comes back through the very same point, and is no fault.
+  const acrossM = metresBetween(before, after);
+  const aroundM = metresBetween(part[index - 2], before) + acrossM + metresBetween(after, part[index + 2]);
+  return acrossM > 0 && metresBetween(before, point) > WILD_RATIO * aroundM;
+}
 
 function soundParts({ parts }: PlottedRoute): PlottedPoint[][] {
   const countOf = (lines: PlottedRoute['parts']): number => sum(lines.map((line) => line.length));
@@ -35,7 +51,9 @@ function soundParts({ parts }: PlottedRoute): PlottedPoint[][] {
   return possible.map((part) => {
     // A receiver without a fix writes 0, 0.
     const fixed = part.filter((point) => !isOrigin(point));
-    return fixed.length > 1 && fixed.length < part.length && fixed.every(isFarFromOrigin) ? fixed : part;
+    const real =
+      fixed.length > 1 && fixed.length < part.length && fixed.every(isFarFromOrigin) ? fixed : part;
+    return real.filter((point, index) => !isWild(point, index, real));
   });
 }
 
@@ -101,12 +119,15 @@ export function describeRoute(
   identity: Pick<Route, 'id' | 'name' | 'source' | 'externalId' | 'createdAt'>,
 ): Route {
   const distanceM = points.distanceM[points.length - 1];
+  const surfaces = coverWith(surfaceRuns, distanceM);
+  if (surfaces.length > MAX_SURFACE_CHANGES)
+    throw new Refusal('routeFiles.tooManySurfaces', { limit: MAX_SURFACE_CHANGES });
   return {
     ...identity,
     distanceM,
     hasElevation,
     gainM: roundMetres(gainAlong(points)),
-    surfaces: coverWith(surfaceRuns, distanceM),
+    surfaces,
     thumbnailSvg: outlineThumbnail(sparseOutline(points)),
   };
 }

@@ -63,6 +63,7 @@ export const routeFiles = {
   tooLarge: 'This file is over {{mb}} MB. Export the route with fewer points, or in parts.',
   impossible:
     'This file has impossible coordinates. Latitude must be a number within ±90°, and longitude within ±180°.',
+  tooManySurfaces: 'This route changes surface more than {{limit, number}} times. Split it.',
   tooLong: 'This route is longer than {{km, number}} km. Check it for stray points, or split it.',
 } as const;
 

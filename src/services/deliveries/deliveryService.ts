@@ -11,7 +11,11 @@ import { settle } from './settle';
 
 export interface DeliveryService {
   /** Queues a ride in the transaction that stores it, so that neither exists without the other. */
-  enqueue(tx: Transaction, ride: Pick<Ride, 'id' | 'origin'>, choices?: DeliveryChoices): Promise<void>;
+  enqueue(
+    tx: Transaction,
+    ride: Pick<Ride, 'id' | 'origin' | 'durationS'>,
+    choices?: DeliveryChoices,
+  ): Promise<void>;
   ofRide(rideId: string): Promise<Delivery[]>;
   /** By ride id, for a whole list at once. */
   unsentRides(): Promise<Record<string, UnsentRide['status'] | undefined>>;
@@ -46,7 +50,8 @@ export function createDeliveryService({ db, deviceId, lanes, claim }: Needs): De
         (await deliveryRepository.unsentRides(db)).map(({ rideId, status }) => [rideId, status]),
       ),
 
-    async enqueue(tx, { id, origin }, choices = {}) {
+    async enqueue(tx, { id, origin, durationS }, choices = {}) {
+      if (durationS === 0) return;
       const isRecorded = origin === 'recorded';
       for (const { service, autoUpload } of await connectionRepository.list(tx)) {
         if (lanes.has(service) && (choices[service] ?? (isRecorded && autoUpload)))

@@ -1,5 +1,6 @@
 import type { Database, Reader, Transaction } from '../../db/database';
 import { bikeRepository } from '../../db/repositories/bikeRepository';
+import { deliveryRepository } from '../../db/repositories/deliveryRepository';
 import { rideRepository } from '../../db/repositories/rideRepository';
 import { ftpRepository, riderRepository } from '../../db/repositories/riderRepository';
 import { versionRepository } from '../../db/repositories/versionRepository';
@@ -106,7 +107,12 @@ export function createRideService({ db, clock }: { db: Database; clock: Clock })
     get: (id) => rideRepository.get(db, id),
     samples: (id) => rideRepository.samples(db, id),
     edit: (id, edits) => db.write((tx) => editRide(tx, id, edits)),
-    remove: (id) => db.write((tx) => rideRepository.remove(tx, id)),
+    remove: (id) =>
+      db.write(async (tx) => {
+        for (const delivery of await deliveryRepository.ofRide(tx, id))
+          await deliveryRepository.remove(tx, delivery.id);
+        await rideRepository.remove(tx, id);
+      }),
 
     add: (draft, alongside) =>
       db.write(async (tx) => {

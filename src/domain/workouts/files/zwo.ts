@@ -113,7 +113,8 @@ function stepsOf(kind: string, block: Block): FileStep[] {
 }
 
 export function parseZwo(text: string): FileWorkout {
-  const root = parseXml(text);
+  // Authors put a bare "<" or HTML in the description, which is not shown anyway.
+  const root = parseXml(text.replace(/<description>[^]*?(<\/description>|$)/i, ''));
   const setting = (name: string): string => textOf(childOf(root, name)).toLowerCase();
   if (/^(run|swim|row)/.test(setting('sporttype'))) throw new Refusal('workoutFiles.otherSport');
   if (setting('durationtype') === 'distance') throw new Refusal('workoutFiles.byDistance');
