@@ -1,5 +1,5 @@
 import { execFileSync } from 'node:child_process';
-import { existsSync, writeFileSync } from 'node:fs';
+import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { expo as phone } from '../../app.json';
 import { dependencies as phoneDependencies } from '../../package.json';
@@ -48,10 +48,7 @@ describe('the watch’s Android project', () => {
   const read = (path) => readText(WATCH, 'android', path);
   const manifest = () => read('app/src/main/AndroidManifest.xml');
   beforeAll(() => {
-    // Prebuild adds scripts of its own to package.json.
-    const before = readText(WATCH, 'package.json');
     runExpo(['prebuild', '--no-install', '--clean', '--platform', 'android', 'watch']);
-    writeFileSync(join(WATCH, 'package.json'), before);
   });
 
   test('is a standalone Wear OS app under the phone app’s package name', () => {

@@ -23,6 +23,8 @@ describe('with a service connected', () => {
     expect(packSamples(await phone.app.rides.samples(id))).toEqual(packSamples(samples));
     expect([await ridesOn(watch), await ridePaths(link.watch)]).toEqual([[], []]);
 
+    expect(watch.isKeptAwake()).toBe(false);
+
     await phone.app.deliveries.flush();
     expect(await statuses(phone, id)).toMatchObject({ health: 'done', activity_a: expect.any(String) });
     expect(workoutsOn(phone)).toMatchObject([{ rideId: id }]);

@@ -18,7 +18,7 @@ export const waitingRideIds = async (reader: Reader): Promise<string[]> =>
   (await rideRepository.selectFields(reader, ['id'], 'ORDER BY start_at')).map(({ id }) => id);
 
 export function sendRidesToPhone(needs: WatchSideNeeds): Exchange {
-  const { db, link, rides } = needs;
+  const { db, device, link, rides } = needs;
 
   async function offer(id: string): Promise<void> {
     const facts = await rides.get(id);
@@ -31,7 +31,8 @@ export function sendRidesToPhone(needs: WatchSideNeeds): Exchange {
     const acknowledged = idsUnder(paths, WEAR_PATHS.receipts);
     for (const id of await waitingRideIds(db)) {
       if (acknowledged.includes(id)) await rides.remove(id).then(needs.onDelivered);
-      else if (!offered.includes(id)) await offer(id);
+      // The rider lowers the wrist after Save, and a long ride's journal takes seconds to write.
+      else if (!offered.includes(id)) await offer(id).finally(device.keepAwake());
     }
     for (const id of acknowledged) if (offered.includes(id)) await link.remove(WEAR_PATHS.journals + id);
 
