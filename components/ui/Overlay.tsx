@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { Modal, StyleSheet, View } from 'react-native';
+import { createContext, use, useLayoutEffect, useState, type ReactNode } from 'react';
+import { Keyboard, Modal, Platform, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -16,43 +16,65 @@ interface OverlayProps {
   children: ReactNode;
 }
 
+type ShowLayer = (layer: ReactNode) => void;
+
+const LayerContext = createContext<ShowLayer | null>(null);
+
+/** iOS cannot close two modals at once, so a second overlay is drawn inside the first. */
+function Layer({ show, children }: { show: ShowLayer; children: ReactNode }): null {
+  useLayoutEffect(() => show(children), [show, children]);
+  useLayoutEffect(() => {
+    Keyboard.dismiss();
+    return () => show(null);
+  }, [show]);
+  return null;
+}
+
 /** A panel over a dimmed screen, shown while mounted. iOS shows a second one only if it is nested in the first. */
 export function Overlay({ label, placement, maxWidth, onClose, children }: OverlayProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
+  const showInOuter = use(LayerContext);
+  const [layer, setLayer] = useState<ReactNode>(null);
   const isBottom = placement === 'bottom';
+  const content = (
+    <GestureHandlerRootView accessibilityViewIsModal style={[StyleSheet.absoluteFill, styles.scrim]}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.frame, styles[placement], { paddingTop: insets.top + SPACE.md }]}
+      >
+        <View
+          style={StyleSheet.absoluteFill}
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={onClose}
+        />
+        <View
+          style={[
+            styles.panel,
+            { maxWidth },
+            isBottom ? [styles.docked, { paddingBottom: insets.bottom }] : styles.floating,
+          ]}
+        >
+          <LayerContext value={setLayer}>{children}</LayerContext>
+        </View>
+      </KeyboardAvoidingView>
+      <ToastHost />
+      {layer}
+    </GestureHandlerRootView>
+  );
+  if (showInOuter && Platform.OS === 'ios') return <Layer show={showInOuter}>{content}</Layer>;
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={label}
-      animationType={useReducedMotion() ? 'none' : 'fade'}
+      animationType={isMotionReduced ? 'none' : 'fade'}
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={onClose}
     >
-      <GestureHandlerRootView style={styles.scrim}>
-        <KeyboardAvoidingView
-          behavior="padding"
-          style={[styles.frame, styles[placement], { paddingTop: insets.top + SPACE.md }]}
-        >
-          <View
-            style={StyleSheet.absoluteFill}
-            onStartShouldSetResponder={() => true}
-            onResponderRelease={onClose}
-          />
-          <View
-            style={[
-              styles.panel,
-              { maxWidth },
-              isBottom ? [styles.docked, { paddingBottom: insets.bottom }] : styles.floating,
-            ]}
-          >
-            {children}
-          </View>
-        </KeyboardAvoidingView>
-        <ToastHost />
-      </GestureHandlerRootView>
+      {content}
     </Modal>
   );
 }
