@@ -3,6 +3,7 @@ import { useController, type Control, type FieldPath, type FieldValues } from 'r
 import { useTranslation } from 'react-i18next';
 import { TextInput, type TextInputProps } from 'react-native';
 import { useFocusRing } from '../../src/hooks/desktop/useFocusRing';
+import { useAnnouncement } from '../../src/hooks/useAnnouncement';
 import { useDevice } from '../../src/hooks/useDevice';
 import { themedStyles, usePalette } from '../../src/hooks/usePalette';
 import { FONTS, MIN_TARGET, RADIUS, SPACE } from '../../src/theme';
@@ -31,6 +32,7 @@ export function TextField({ label, unit, hint, error, ...input }: TextFieldProps
   // The keypad needs the text of a field whose owner does not hold it.
   const [ownText, setOwnText] = useState(input.defaultValue ?? '');
   const text = input.value ?? ownText;
+  useAnnouncement(error);
 
   function changeText(changed: string): void {
     setOwnText(changed);

@@ -15,6 +15,12 @@ function isSpokenFor(event: KeyboardEvent): boolean {
   return event.key === ' ' && isControl(event.target);
 }
 
+/** A dialog closes when Escape is released, even one that the same press has just opened. */
+function swallowRelease(): void {
+  const swallow = (event: KeyboardEvent): unknown => event.key === 'Escape' && event.stopPropagation();
+  window.addEventListener('keyup', swallow, { capture: true, once: true });
+}
+
 export function createKeyboard(): Keyboard {
   onKeyDown(pressWithSpace);
   return {
@@ -24,7 +30,9 @@ export function createKeyboard(): Keyboard {
         const action = actions[event.key?.toLowerCase()];
         if (!action || isSpokenFor(event)) return;
         event.preventDefault();
-        if (!event.repeat) action();
+        if (event.repeat) return;
+        if (event.key === 'Escape') swallowRelease();
+        action();
       }),
   };
 }
