@@ -1,10 +1,17 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { setImmediate } from 'node:timers/promises';
 import { Shell } from '../../components/shell/Shell';
 import { startTestDevice } from '../../dev/testing/testDevice';
 import { launch } from '../../src/store/launchStore';
 import { WatchScreens } from '../../watch/screens/WatchScreens';
 
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+async function press(name) {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => {
+    fireEvent.press(button);
+    await setImmediate();
+  });
+}
 
 test('a new watch records with no onboarding, and its button unlocks Wet Mode where it has no crown', async () => {
   const { app, clock, controls } = await startTestDevice({ kind: 'watch', rider: null });

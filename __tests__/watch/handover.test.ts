@@ -132,6 +132,15 @@ test('a ride gets the phone’s last bike only if it is of the same type', async
   ]);
 });
 
+test('a road ride is never put on an e-bike by a guess', async () => {
+  const { phone, watch, settle } = await startPair();
+  const bike = await phone.app.bikes.add({ name: 'Commuter', isEbike: true, archived: false });
+  phone.app.recordingPreferences.setState({ outdoor: { type: 'road', bikeId: bike.id } });
+  const { id } = await recordRide(watch, 5, { type: 'road' });
+  await settle();
+  expect(await phone.app.rides.get(id)).toMatchObject({ bikeId: null, isEbike: false });
+});
+
 test('units, auto-pause and zones follow the phone, and stay when it is away', async () => {
   const { phone, watch, link, settle, setContact } = await startPair({ isInContact: false });
   expect(await link.phone.list()).toEqual([]);

@@ -2,6 +2,7 @@ import { strFromU8, strToU8 } from 'fflate';
 import { idsUnder, MARKER, WEAR_PATHS, type WristProfile } from '../../contracts/watch';
 import { readWatchJournal } from '../../contracts/watchJournal';
 import type { Database } from '../../db/database';
+import { bikeRepository } from '../../db/repositories/bikeRepository';
 import type { Ride, RideFacts } from '../../domain/records/ride';
 import { Refusal } from '../../utils/refusal';
 import { runInSlices } from '../../utils/sliced';
@@ -40,7 +41,8 @@ export function receiveRidesFromWatch(needs: PhoneSideNeeds): Exchange {
   async function accept({ facts, samples }: RideDraft): Promise<void> {
     // The bike of another type of ride would be a bad guess, and an e-bike would change the score.
     const last = await completeChoices(db, needs.recordingPreferences, { kind: 'outdoor' });
-    const bikeId = last.type === facts.type ? last.bikeId : null;
+    const bike = last.type === facts.type && last.bikeId ? await bikeRepository.get(db, last.bikeId) : null;
+    const bikeId = bike && (!bike.isEbike || facts.type === 'ebike') ? bike.id : null;
     const draft = { facts: { ...facts, name: needs.nameOf(facts), bikeId }, samples };
     const added = await rides.add(draft, deliveries.enqueue);
     if (added) needs.onArrived(added);
