@@ -3,7 +3,10 @@ import { renderApp } from '../../dev/testing/renderApp';
 import { draftOf, ridden } from '../../dev/testing/ridden';
 import { startTestDevice } from '../../dev/testing/testDevice';
 
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+async function press(name) {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
+}
 
 test('a rider renews a subscription, allows health access and reads what leaves the device', async () => {
   const device = await startTestDevice();
@@ -31,7 +34,6 @@ test('a rider sends an imported ride to the health store from History', async ()
   renderApp(device);
   fireEvent.press(await screen.findByLabelText('History'));
   await press(/Test ride/);
-  fireEvent.press(await screen.findByRole('button', { name: 'Send, Health store' }));
-  await act(device.app.deliveries.flush);
+  await press('Send, Health store');
   expect(await screen.findByText('It has this ride')).toBeOnTheScreen();
 });
