@@ -94,3 +94,12 @@ test('a ride and what is written alongside it commit together or not at all', as
   expect(await app.rides.add(draft)).toMatchObject({ durationS: 3600 });
   expect(await app.rides.add(draft)).toBeNull();
 });
+
+test('a half-minute try-out leaves a newcomer’s session to do, in watts', async () => {
+  const { app } = await startTestDevice();
+  await app.rides.add(draftOf('2026-06-10T07:00:00Z', ridden([26, { powerW: 150, heartRate: 110 }])));
+  expect(await app.coach.briefing('2026-06-10')).toMatchObject({
+    ridden: { verdict: 'begun' },
+    rider: { guidance: 'power' },
+  });
+});

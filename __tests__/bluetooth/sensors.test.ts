@@ -103,7 +103,7 @@ test('a screen hands its link to a ride unbroken, but gives it up in the backgro
   expect(words()).toEqual(['Request control', 'Start']);
   device.setForeground(false);
   await pass(6);
-  expect(linksOf(device)).toEqual({ trainer: 'idle' });
+  expect(device.app.trainer.status().link).toBe('idle');
   device.setForeground(true);
   await pass(0);
   expect(linksOf(device)).toEqual({ trainer: 'connected' });

@@ -5,17 +5,23 @@ import { FigureBoard } from '../../components/ride/FigureBoard';
 import { IndoorMap } from '../../components/ride/LiveMap';
 import { RideLayout } from '../../components/ride/RideLayout';
 import { Loaded, Screen } from '../../components/ui';
+import { useLiveRide } from '../../src/hooks/recording/useLiveRide';
 import { useLiveCourse } from '../../src/hooks/ride/useLiveCourse';
 import { useRideScreen } from '../../src/hooks/ride/useRideScreen';
 
 export default function IndoorRideScreen(): ReactNode {
   const stored = useLiveCourse();
+  const isPowerFree = useLiveRide((ride) => ride?.setup.isPowerFree);
   if (!useRideScreen()) return <Screen />;
   return (
     <RideLayout
       kind="indoor"
       figures={
-        <FigureBoard lead="power" major={['cadence', 'heartRate']} minor={['speed', 'grade', 'distance']} />
+        isPowerFree ? (
+          <FigureBoard lead="time" major={['cadence', 'heartRate']} minor={[]} />
+        ) : (
+          <FigureBoard lead="power" major={['cadence', 'heartRate']} minor={['speed', 'grade', 'distance']} />
+        )
       }
     >
       <Loaded from={stored}>

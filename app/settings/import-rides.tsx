@@ -21,6 +21,7 @@ import type { ScreenProps } from '../../src/types/navigation';
 const PHASE_LOOKS = {
   running: { icon: 'download', tone: 'primary' },
   finished: { icon: 'checkmark-circle', tone: 'success' },
+  fruitless: { icon: 'warning', tone: 'warning' },
   cancelled: { icon: 'stop-circle', tone: 'warning' },
   storageFull: { icon: 'alert-circle', tone: 'danger' },
 } as const;
@@ -72,7 +73,12 @@ export default function ImportRidesScreen({ navigation }: ScreenProps<'RideImpor
   const counts = countsIn(report);
   return (
     <Screen>
-      <Card {...PHASE_LOOKS[phase]} title={t(`rideFiles.phases.${phase}`)}>
+      <Card
+        {...PHASE_LOOKS[
+          phase === 'finished' && counts.added + counts.alreadyThere === 0 ? 'fruitless' : phase
+        ]}
+        title={t(`rideFiles.phases.${phase}`)}
+      >
         <Row wrap gap="xl">
           {(['added', 'alreadyThere', 'skipped'] as const).map((kind) => (
             <StatTile key={kind} label={t(`rideFiles.${kind}`)} value={format.number(counts[kind])} />

@@ -4,8 +4,9 @@ import { RideList } from '../../components/history/RideList';
 import { RideDetailView } from '../../components/rideDetail/RideDetailView';
 import { Screen, SplitView } from '../../components/ui';
 import { useRideHistory } from '../../src/hooks/history/useRideHistory';
+import { useLiveRide } from '../../src/hooks/recording/useLiveRide';
 
-export default function RideHistoryScreen(): ReactNode {
+function RideBrowser(): ReactNode {
   const history = useRideHistory();
   const { periods, shownId, open } = history;
   if (periods.charted.data?.firstDay === null) {
@@ -23,4 +24,9 @@ export default function RideHistoryScreen(): ReactNode {
       }
     />
   );
+}
+
+export default function RideHistoryScreen(): ReactNode {
+  // Each ride starts the list afresh, or an old filter or scroll position would hide the one just saved.
+  return <RideBrowser key={useLiveRide((ride) => ride?.setup.id)} />;
 }

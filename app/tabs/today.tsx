@@ -10,17 +10,20 @@ import { SessionCard } from '../../components/today/SessionCard';
 import { TomorrowCard } from '../../components/today/TomorrowCard';
 import { WeekSoFarCard } from '../../components/today/WeekSoFarCard';
 import { Card, Columns, Loaded, Screen } from '../../components/ui';
+import { SavedRampResultCard } from '../../components/workouts/RampResultCard';
 import type { Briefing } from '../../src/domain/coach/briefing';
 import { useTodayScreen } from '../../src/hooks/coach/useTodayScreen';
 
 function Dashboard({ briefing }: { briefing: Briefing }): ReactNode {
   const { ridden, session, endedBlock, nextEvent } = briefing;
+  const rampTest = ridden?.rides.findLast(({ purpose }) => purpose === 'ramp_test');
   const isDone = ridden !== null && ridden.verdict !== 'begun';
   return (
     <Columns
       first={
         <>
           {!isDone && <SessionCard briefing={briefing} />}
+          {rampTest && <SavedRampResultCard rideId={rampTest.id} />}
           {ridden && <RiddenCard ridden={ridden} briefing={briefing} />}
           {(isDone || !session.workout) && <TomorrowCard briefing={briefing} />}
           <WeekSoFarCard briefing={briefing} />

@@ -15,6 +15,8 @@ import { SatelliteMap } from './SatelliteMap';
 
 export type { CourseMapProps };
 
+const FULL_CONTROLS_HEIGHT = 152;
+
 function SizedMap({ size, ...props }: CourseMapProps & { size: Size }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -23,6 +25,7 @@ function SizedMap({ size, ...props }: CourseMapProps & { size: Size }): ReactNod
     size,
   );
   const { x, y, zoom } = gestures.drawn;
+  const hasRoom = size.height >= FULL_CONTROLS_HEIGHT;
   const picture = { content, camera, size, isFollowing };
   const layer = [StyleSheet.absoluteFill, { transformOrigin: `50% ${Math.round(camera.anchor * 100)}%` }];
   const undrawn = { transform: [{ scale: 1 / zoom }, { translateX: -x }, { translateY: -y }] };
@@ -63,10 +66,11 @@ function SizedMap({ size, ...props }: CourseMapProps & { size: Size }): ReactNod
           )}
         </View>
       </GestureDetector>
-      <MapScaleBar camera={camera} size={size} status={satellite.status} />
+      {hasRoom && <MapScaleBar camera={camera} size={size} status={satellite.status} />}
       <MapControls
         isTilted={isTilted}
         onTilt={setTilted}
+        hasRoom={hasRoom}
         isFollowing={isFollowing}
         gestures={gestures}
         satellite={satellite}

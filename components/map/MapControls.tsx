@@ -44,6 +44,8 @@ interface MapControlsProps {
   isTilted: boolean;
   onTilt(isTilted: boolean): void;
   isFollowing: boolean;
+  /** A low map leaves zooming to a pinch. */
+  hasRoom: boolean;
   gestures: MapGestures;
   satellite: Satellite;
 }
@@ -52,6 +54,7 @@ export function MapControls({
   isTilted,
   onTilt,
   isFollowing,
+  hasRoom,
   gestures,
   satellite,
 }: MapControlsProps): ReactNode {
@@ -76,8 +79,12 @@ export function MapControls({
         )}
       </Row>
       <View style={styles.camera}>
-        <MapButton icon="add" label={t('maps.zoomIn')} onPress={() => gestures.zoomBy(2)} />
-        <MapButton icon="remove" label={t('maps.zoomOut')} onPress={() => gestures.zoomBy(1 / 2)} />
+        {hasRoom && (
+          <>
+            <MapButton icon="add" label={t('maps.zoomIn')} onPress={() => gestures.zoomBy(2)} />
+            <MapButton icon="remove" label={t('maps.zoomOut')} onPress={() => gestures.zoomBy(1 / 2)} />
+          </>
+        )}
         <MapButton
           icon={isFollowing ? 'locate' : 'scan'}
           label={t('maps.recentre')}

@@ -52,14 +52,14 @@ export function ProjectionCard({ outlook: { projection, goalRace, date } }: { ou
         {(plot) => (
           <>
             <LineSeries plot={plot} points={fitness} color={palette.primary} filled />
-            <LineSeries plot={plot} points={form} color={palette.success} width={2} />
+            <LineSeries plot={plot} points={form} color={palette.plan} width={2} />
           </>
         )}
       </Chart>
       <Legend
         entries={[
           { title: t('glossary.terms.fitness.short'), color: palette.primary },
-          { title: t('glossary.terms.form.short'), color: palette.success },
+          { title: t('glossary.terms.form.short'), color: palette.plan },
         ]}
       />
     </Card>

@@ -51,7 +51,7 @@ export function FigureBoard({ lead, major, minor }: FigureBoardProps): ReactNode
         </LiveFigure>
         <View style={isWide ? [styles.row, styles.majorRow] : styles.column}>{tiles(major)}</View>
       </View>
-      <View style={styles.row}>{tiles(minor)}</View>
+      {minor.length > 0 && <View style={styles.row}>{tiles(minor)}</View>}
     </View>
   );
 }

@@ -17,10 +17,16 @@ interface FigureLook {
   tone: Tone;
   /** A typical long value. The type is sized for it, so that it does not jump as the value changes. */
   sizedFor: string;
-  measure(ride: RideSnapshot | null, format: Formatter): Measure;
+  measure(ride: RideSnapshot | null, format: Formatter): Omit<Measure, 'text'>;
 }
 
 export const FIGURES = {
+  time: {
+    icon: 'stopwatch',
+    tone: 'primary',
+    sizedFor: '00:00',
+    measure: (ride, format) => ({ value: format.stopwatch(ride?.timerS ?? 0), unit: '' }),
+  },
   power: {
     icon: 'flash',
     tone: 'primary',
@@ -82,7 +88,7 @@ const UNIT_SIZE = 12;
 const emsOf = (text: string): number =>
   [...text].reduce((ems, character) => ems + ('.,'.includes(character) ? SEPARATOR_EM : DIGIT_EM), 0);
 
-interface FittedNumberProps extends Measure {
+interface FittedNumberProps extends Omit<Measure, 'text'> {
   box: LayoutRectangle;
   sizedFor: string;
 }

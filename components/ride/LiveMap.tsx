@@ -25,4 +25,4 @@ export function OutdoorMap({ course }: { course: Course | null }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ map: { flex: 1, minHeight: 160 } });
+const styles = StyleSheet.create({ map: { flex: 1, minHeight: 72 } });

@@ -15,12 +15,17 @@ function Totals({ ride }: RideMetricsCardProps): ReactNode {
   const ftpNote = ride.ftpEstimated ? t('rideReport.estimated') : undefined;
   const tssNotes = { power: ftpNote, hr: t('rideReport.fromHeartRate'), estimate: t('rideReport.estimated') };
   const hasMoved = ride.distanceM > 0;
+  const isEpic = ride.durationS >= 36_000 || format.convert('height', ride.gainM) >= 10_000;
+  const size = isEpic ? 'title' : 'stat';
   return (
     <StatGrid>
-      <StatTile label={t('figures.duration')} value={format.stopwatch(ride.durationS)} />
-      {hasMoved && <StatTile label={t('figures.distance')} {...format.distance(ride.distanceM)} />}
+      <StatTile size={size} label={t('figures.duration')} value={format.stopwatch(ride.durationS)} />
+      {hasMoved && (
+        <StatTile size={size} label={t('figures.distance')} {...format.distance(ride.distanceM)} />
+      )}
       {hasMoved && (
         <StatTile
+          size={size}
           label={t('figures.gain')}
           note={ride.gainApproximate ? t('rideReport.approximate') : undefined}
           {...format.height(ride.gainM)}

@@ -1,7 +1,7 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Route } from '../../src/domain/records/route';
-import { useRouteImport } from '../../src/hooks/routes/useRouteImport';
+import { useRouteImport, useRouteImportState } from '../../src/hooks/routes/useRouteImport';
 import { useRoutes } from '../../src/hooks/routes/useRoutes';
 import { useDevice } from '../../src/hooks/useDevice';
 import { Button, Loaded, Sheet, Text } from '../ui';
@@ -25,6 +25,9 @@ export function RoutePickerSheet({ selectedId, onPick, onClose }: RoutePickerShe
     onClose();
   };
   const { pick } = useRouteImport(choose);
+  // What the Routes tab refused earlier has nothing to do with this choice.
+  const { dismiss } = useRouteImportState();
+  useEffect(dismiss, [dismiss]);
   return (
     <Sheet title={t('routes.choose')} onClose={onClose}>
       {hasFiles && (

@@ -14,7 +14,11 @@ export function AccessBanner({ onRidePowerFree }: { onRidePowerFree?(): void }):
     <Banner
       kind={access === 'unasked' ? 'info' : 'warning'}
       title={t(`bluetooth.access.${access}.title`)}
-      detail={t(`bluetooth.access.${access}.detail`)}
+      detail={t(
+        access === 'denied' && !openSettings
+          ? 'bluetooth.access.denied.inBrowser'
+          : `bluetooth.access.${access}.detail`,
+      )}
     >
       {access === 'unasked' && (
         <Button title={t('bluetooth.access.allow')} busy={allow.busy} onPress={allow.run} />

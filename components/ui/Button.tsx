@@ -15,6 +15,9 @@ const LABEL_TONES = {
   link: 'primary',
 } as const satisfies Record<string, Tone>;
 
+// Buttons that share a row have no width to spare.
+const MAX_SHARED_FONT_SCALE = 1.15;
+
 export interface ButtonProps {
   title: string;
   onPress(): unknown;
@@ -63,7 +66,13 @@ export function Button({
       ) : (
         icon && <Icon name={icon} tone={tone} size={(variant === 'hero' ? 24 : 20) * scale} />
       )}
-      <Text variant={lettering} tone={tone} scale={scale} centered>
+      <Text
+        variant={lettering}
+        tone={tone}
+        scale={scale}
+        maxFontSizeMultiplier={grow ? MAX_SHARED_FONT_SCALE : undefined}
+        centered
+      >
         {title}
       </Text>
     </Touchable>

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native';
 import { themedStyles } from '../../src/hooks/usePalette';
 import { RADIUS, SPACE, type Tone } from '../../src/theme';
 import { Icon, IconTile, type IconName } from './Icon';
@@ -33,10 +33,12 @@ export function Card({
   children,
 }: CardProps): ReactNode {
   const styles = useStyles();
+  // With large text a pill moves below the title, which it would otherwise crush.
+  const isTextLarge = useWindowDimensions().fontScale > 1.2;
   const header = title !== undefined && (
-    <Row>
+    <Row wrap={isTextLarge}>
       {icon && <IconTile name={icon} tone={tone} />}
-      <Stack gap="none" grow>
+      <Stack gap="none" grow style={isTextLarge && styles.roomyTitle}>
         <Text variant="heading" role={onPress ? undefined : 'heading'} aria-level={onPress ? undefined : 2}>
           {title}
         </Text>
@@ -64,6 +66,7 @@ export function Card({
 }
 
 const useStyles = themedStyles((palette) => ({
+  roomyTitle: { minWidth: '55%' },
   card: {
     gap: SPACE.gap,
     padding: SPACE.md,

@@ -1,4 +1,5 @@
-import { createContext, use, useLayoutEffect, useState, type ReactNode } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { createContext, use, useEffect, useLayoutEffect, useState, type ReactNode } from 'react';
 import { Keyboard, Modal, Platform, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -37,6 +38,9 @@ export function Overlay({ label, placement, maxWidth, onClose, children }: Overl
   const isMotionReduced = useReducedMotion();
   const showInOuter = use(LayerContext);
   const [layer, setLayer] = useState<ReactNode>(null);
+  // A browser's Back leaves the screen under the panel, which would then float over another.
+  const navigation = use(NavigationContext);
+  useEffect(() => navigation?.addListener('blur', () => onClose()), [navigation, onClose]);
   const isBottom = placement === 'bottom';
   const content = (
     <GestureHandlerRootView accessibilityViewIsModal style={[StyleSheet.absoluteFill, styles.scrim]}>

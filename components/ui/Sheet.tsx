@@ -1,4 +1,5 @@
-import { useState, type ReactNode } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { use, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useLayout } from '../../src/hooks/useLayout';
@@ -8,6 +9,7 @@ import { UnsavedDialog } from './ConfirmDialog';
 import { Overlay } from './Overlay';
 import { Row } from './Stack';
 import { Text } from './Text';
+import { UnsavedGuard } from './UnsavedGuard';
 
 interface SheetProps {
   title: string;
@@ -38,6 +40,7 @@ export function Sheet({ title, onClose, hasUnsavedChanges, children }: SheetProp
       <ScrollView contentContainerStyle={styles.body} keyboardShouldPersistTaps="handled">
         {children}
       </ScrollView>
+      {hasUnsavedChanges && use(NavigationContext) && <UnsavedGuard when />}
       {isAsking && <UnsavedDialog onDiscard={onClose} onKeep={() => setAsking(false)} />}
     </Overlay>
   );

@@ -36,6 +36,6 @@ export function Text({
 }
 
 const styles = StyleSheet.create({
-  base: { fontVariant: ['tabular-nums'], flexShrink: 1 },
+  base: { fontVariant: ['tabular-nums'], flexShrink: 1, minWidth: 0, maxWidth: '100%' },
   centered: { textAlign: 'center' },
 });

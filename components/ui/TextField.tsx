@@ -147,6 +147,6 @@ const useStyles = themedStyles((palette) => ({
     fontSize: 16,
   },
   beforeUnit: { paddingRight: 64 },
-  invalid: { borderColor: palette.danger },
+  invalid: { borderColor: palette.danger, outlineColor: palette.danger },
   unit: { position: 'absolute', right: SPACE.gap, pointerEvents: 'none' },
 }));

@@ -9,6 +9,9 @@ import { IconTile } from './Icon';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
 
+// Leaves a ride's timer and the Back arrow in view.
+const BELOW_HEADER = 76;
+
 /** Shows the app's current notice. Touches pass through it, so it never blocks a control. */
 export function ToastHost(): ReactNode {
   const styles = useStyles();
@@ -18,7 +21,7 @@ export function ToastHost(): ReactNode {
   if (!notice) return null;
   const { icon, tone } = NOTICE_LOOKS[notice.kind];
   return (
-    <Animated.View entering={FadeInUp.duration(180)} style={[styles.lane, { top: top + SPACE.sm }]}>
+    <Animated.View entering={FadeInUp.duration(180)} style={[styles.lane, { top: top + BELOW_HEADER }]}>
       <Row role="alert" style={[styles.toast, { borderColor: palette[tone] }]}>
         <IconTile name={icon} tone={tone} size={38} round />
         <Stack gap="none" grow>

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Ride } from '../../src/domain/records/ride';
 import { useFormat } from '../../src/hooks/usePreferences';
-import { useRampResult } from '../../src/hooks/workouts/useRampResult';
+import { useRampResult, useRampRide } from '../../src/hooks/workouts/useRampResult';
 import { Banner, Button, Card, StatGrid, StatTile, Text } from '../ui';
 
 const SUSPICIOUSLY_LOW_SHARE = 0.85;
@@ -66,4 +66,9 @@ function RampResult({ ride }: { ride: Ride }): ReactNode {
 /** Offers the FTP that a ramp test shows. Nothing for any other ride. */
 export function RampResultCard({ ride }: { ride: Ride }): ReactNode {
   return ride.workout?.purpose === 'ramp_test' && <RampResult ride={ride} />;
+}
+
+export function SavedRampResultCard({ rideId }: { rideId: string }): ReactNode {
+  const ride = useRampRide(rideId).data;
+  return ride ? <RampResultCard ride={ride} /> : null;
 }

@@ -65,7 +65,8 @@ export function createSimulatedRider(fixed: () => RiderSwitches): SimulatedRider
 
   function aimAgainst({ ergW, gradePct, crr }: Brake): Pick<Effort, 'powerW' | 'cadenceRpm'> {
     if (isSpent) return { powerW: 100, cadenceRpm: 35 };
-    if (ergW !== null) return { powerW: ergW, cadenceRpm: 90 };
+    // The app releases ERG with a token load, which nobody would hold.
+    if (ergW !== null && ergW > 25) return { powerW: ergW, cadenceRpm: 90 };
     const feltPct = gradePct + crr * 100;
     return {
       powerW: clamp(CRUISING_W + 14 * feltPct, 60, THRESHOLD_W - 5),

@@ -1,4 +1,12 @@
-import { keepPreviousData, QueryClient, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { NavigationContext } from '@react-navigation/native';
+import {
+  keepPreviousData,
+  QueryClient,
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { use, useEffect } from 'react';
 import type { App } from '../bootstrap';
 import type { Core } from '../wiring/core';
 import { useApp } from './useApp';
@@ -40,6 +48,23 @@ interface StoredRead<Data> {
   enabled?: boolean;
 }
 
+/** For a query's `enabled`: a screen that is out of view reads nothing, and catches up when it returns. */
+export function useReadingInView(): () => boolean {
+  const navigation = use(NavigationContext);
+  const client = useQueryClient();
+  useEffect(
+    () =>
+      navigation?.addListener('focus', () => {
+        void client.refetchQueries(
+          { type: 'active', predicate: ({ state }) => state.isInvalidated || state.status === 'pending' },
+          { cancelRefetch: false },
+        );
+      }),
+    [client, navigation],
+  );
+  return () => navigation?.isFocused() ?? true;
+}
+
 export function useStored<Data>({
   key,
   tables,
@@ -48,11 +73,12 @@ export function useStored<Data>({
   enabled,
 }: StoredRead<Data>): Stored<Data> {
   const app = useApp();
+  const isInView = useReadingInView();
   return useQuery({
     queryKey: key,
     queryFn: () => read(app),
     meta: { tables },
     placeholderData: keepPrevious ? keepPreviousData : undefined,
-    enabled,
+    enabled: enabled !== false && isInView,
   });
 }

@@ -1,4 +1,5 @@
 import type { RecentRide } from '../../domain/coach/records';
+import { TELLING_RIDE_S } from '../../domain/records/ride';
 import type { LocalDate } from '../../utils/localDate';
 import type { Reader } from '../database';
 
@@ -23,7 +24,7 @@ export const coachRepository = {
   async tssPerHour(reader: Reader, until: LocalDate): Promise<number | null> {
     const row = await reader.first<{ pace: number | null }>(
       `SELECT 3600 * sum(tss) / sum(moving_s) AS pace FROM (SELECT tss, moving_s FROM counted_rides
-         WHERE local_date <= ? ORDER BY local_date DESC, start_at DESC, id LIMIT ?)`,
+         WHERE local_date <= ? AND moving_s >= ${TELLING_RIDE_S} ORDER BY local_date DESC, start_at DESC, id LIMIT ?)`,
       [until, PACE_RIDES],
     );
     return row?.pace ?? null;

@@ -1,4 +1,4 @@
-import type { Ride } from '../../domain/records/ride';
+import { TELLING_RIDE_S, type Ride } from '../../domain/records/ride';
 import { workoutSchema, type Workout } from '../../domain/records/workout';
 import { GUIDANCE_RIDES } from '../../domain/workouts/guidance';
 import type { Reader } from '../database';
@@ -27,7 +27,7 @@ export const workoutLibraryRepository = {
   /** How the last rides were scored, oldest first: it shows which sensors the rider has. */
   async lastRideSources(reader: Reader): Promise<Pick<Ride, 'tssSource'>[]> {
     const newestFirst = await reader.all<Pick<Ride, 'tssSource'>>(
-      'SELECT tss_source AS tssSource FROM rides ORDER BY start_at DESC LIMIT ?',
+      `SELECT tss_source AS tssSource FROM rides WHERE moving_s >= ${TELLING_RIDE_S} ORDER BY start_at DESC LIMIT ?`,
       [GUIDANCE_RIDES],
     );
     return newestFirst.reverse();

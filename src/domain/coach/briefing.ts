@@ -1,4 +1,5 @@
 import type { LocalDate } from '../../utils/localDate';
+import { sum } from '../../utils/numbers';
 import type { Load } from '../metrics/trainingLoad';
 import type { PowerBand } from '../records/rider';
 import type { Block, SeasonEvent } from '../records/season';
@@ -12,7 +13,7 @@ import { plannedWeekOf, type PlannedDay, type PlannedWeek } from './plannedWeek'
 import type { CoachRecords } from './records';
 import { isTest, type Session } from './session';
 import { standingOf, type Standing } from './standing';
-import type { TrainingTime } from './trainingTime';
+import { SHORTEST_RIDE_MIN, type TrainingTime } from './trainingTime';
 import { BUILD_WEEKS } from './weeks';
 
 const REVIEW_DAYS = 14;
@@ -97,15 +98,17 @@ function riddenToday(
   const judged = (verdict: Ridden['verdict']): Ridden => ({ rides, doneTss, verdict });
   // A first ride, a test and a race have no target to miss.
   if (
-    dailyLoad?.firstDate === today ||
+    (dailyLoad?.firstDate === today && sum(rides.map(({ movingS }) => movingS)) >= SHORTEST_RIDE_MIN * 60) ||
     session.kind === 'race' ||
     rides.some(({ purpose }) => isTest(purpose))
   )
     return judged('unplanned');
   if (session.tss === 0) return judged('onRestDay');
   const share = doneTss / session.tss;
+  const isTheSession = ({ completion, purpose }: (typeof rides)[number]): boolean =>
+    purpose === session.workout?.purpose && (completion ?? 0) >= 0.5;
   // A ride to the shops leaves the day's session still to do.
-  if (share < 0.5 && rides.every(({ completion }) => (completion ?? 0) < 0.5)) return judged('begun');
+  if (share < 0.5 && !rides.some(isTheSession)) return judged('begun');
   return judged(share < ON_PLAN.from ? 'under' : share > ON_PLAN.to ? 'over' : 'onPlan');
 }
 

@@ -88,3 +88,6 @@ export const rideSchema = z.object({
   thumbnailSvg: z.string().nullable(),
 });
 export type Ride = z.infer<typeof rideSchema>;
+
+/** A shorter ride is a try-out, and says nothing of how the rider trains or which sensors they own. */
+export const TELLING_RIDE_S = 300;

@@ -8,7 +8,7 @@ import type { LocalDate } from '../../utils/localDate';
 import { useBikes } from '../rider/useBikes';
 import { useApp } from '../useApp';
 import { useLayout } from '../useLayout';
-import { useStored, type Stored } from '../useStored';
+import { useReadingInView, useStored, type Stored } from '../useStored';
 import { useToday } from '../useToday';
 
 export interface PeriodBrowser {
@@ -71,6 +71,7 @@ export function useRideHistory(): RideHistory {
   const rides = useInfiniteQuery({
     queryKey: ['ridePages', filter, until],
     meta: { tables: ['rides'] },
+    enabled: useReadingInView(),
     initialPageParam: null as RideQuery['after'],
     queryFn: ({ pageParam }) => history.page({ filter, until, after: pageParam }),
     getNextPageParam: (page): RideQuery['after'] => page[PAGE_SIZE - 1] ?? null,

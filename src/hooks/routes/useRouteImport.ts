@@ -1,3 +1,4 @@
+import { useCallback } from 'react';
 import { useStore } from 'zustand';
 import type { Route } from '../../domain/records/route';
 import { i18n } from '../../i18n';
@@ -34,5 +35,6 @@ export function useRouteImport(onImported?: (last: Route) => void): RouteImport 
 
 export function useRouteImportState(): RouteImportState & { dismiss(): void } {
   const { routeImportState } = useApp();
-  return { ...useStore(routeImportState), dismiss: () => routeImportState.setState({ refused: [] }) };
+  const dismiss = useCallback(() => routeImportState.setState({ refused: [] }), [routeImportState]);
+  return { ...useStore(routeImportState), dismiss };
 }

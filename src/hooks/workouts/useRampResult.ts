@@ -4,6 +4,7 @@ import { daysBetween } from '../../utils/localDate';
 import { useAbility } from '../rider/useAbility';
 import { useAction, type Action } from '../useAction';
 import { useApp } from '../useApp';
+import { useStored, type Stored } from '../useStored';
 import { useToday } from '../useToday';
 
 // After this long a test says little about today.
@@ -30,4 +31,8 @@ export function useRampResult(ride: Ride): RampResult {
     replacesW: ability && isRecent && !isInUse ? ability.ftpW : null,
     accept: useAction(async () => ftpW !== null && rider.setFtp(ftpW, 'ramp_test')),
   };
+}
+
+export function useRampRide(rideId: string): Stored<Ride | null> {
+  return useStored({ key: ['rampRide', rideId], tables: ['rides'], read: ({ rides }) => rides.get(rideId) });
 }

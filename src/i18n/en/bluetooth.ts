@@ -77,6 +77,7 @@ export const bluetooth = {
     denied: {
       title: 'Bluetooth is not allowed',
       detail: 'Allow it for Cobblewatt in your settings. Android calls it Nearby devices.',
+      inBrowser: 'Allow it in this site’s settings, beside the address bar.',
     },
     unsupported: {
       title: 'No Bluetooth here',

@@ -46,7 +46,7 @@ export const rideDetail = {
   delete: 'Delete ride',
   deleteTitle: 'Delete {{name}}?',
   deleteBody:
-    'It leaves your totals, bests and training load, here and on your paired devices. Copies that were uploaded stay where they are.',
+    'It leaves your totals, bests and training load, here and on your linked devices. Copies that were uploaded stay where they are.',
   peaks: 'Peak power',
   best: { current: '90-day best', former: 'Best at the time' },
 } as const;

@@ -51,7 +51,7 @@ export const routes = {
   exportGpx: 'Export GPX',
   renameTitle: 'Rename route',
   deleteTitle: 'Delete {{name}}?',
-  deleteBody: 'Rides on this route stay in History. It is also deleted from your paired devices.',
+  deleteBody: 'Rides on this route stay in History. It is also deleted from your linked devices.',
   goneTitle: 'This route has been deleted',
   goneBody: 'Rides on it are still in History.',
   openRoutes: 'Open Routes',

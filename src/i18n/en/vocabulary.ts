@@ -97,7 +97,8 @@ export const glossary = {
     form: {
       short: 'Form',
       name: 'Form',
-      meaning: 'Fitness minus fatigue: above zero you are fresh, and below −30 you need to recover.',
+      meaning:
+        'Fitness minus fatigue, before rounding: above zero you are fresh, and below −30 you need to recover.',
     },
     erg: {
       short: 'ERG',

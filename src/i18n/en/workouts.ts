@@ -2,7 +2,7 @@ export const workouts = {
   title: 'Workouts',
   profile: 'Workout profile of {{name}}',
   choose: 'Choose a workout',
-  facts: '{{duration}} · TSS {{tss}} · {{purpose}}',
+  facts: '{{duration}} · {{tss}} TSS · {{purpose}}',
   zoneEffort: 'Z{{zone}} · {{effort}}',
   showMore: 'Show {{more}} more',
   rampJoint: 'to',

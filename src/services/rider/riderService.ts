@@ -45,6 +45,8 @@ export function createRiderService({ db, random, rides, today }: Dependencies): 
 
     enrol: ({ weightKg, maxHr, ftpW }) =>
       db.write(async (tx) => {
+        // A second tap, or a linked device, may have come first.
+        if (await riderRepository.get(tx, RIDER_ID)) return;
         const rider: Rider = {
           id: RIDER_ID,
           weightKg,

@@ -7,7 +7,7 @@ export const events = {
   past: 'Past',
   kind: 'Kind',
   kinds: { race: 'Race', trip: 'Training Trip' },
-  raceOf: '{{priority}} race',
+  raceOf: 'Priority {{priority}} race',
   dateRange: '{{from}} – {{to}}',
   inDays: 'In {{count}} days',
   inDays_one: 'Tomorrow',

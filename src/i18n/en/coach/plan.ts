@@ -6,7 +6,7 @@ export const plan = {
   types: { build: 'Build', recovery: 'Recovery', taper: 'Taper' },
   legend: { done: 'Done', planned: 'Planned', trip: 'Trip' },
   mixTitle: 'Intensity mix',
-  mix: { easy: 'Z1–2', steady: 'Z3–4', hard: 'Z5+' },
+  mix: { easy: 'Z1–2 easy', steady: 'Z3–4 steady', hard: 'Z5+ hard' },
   sessionsTitle: 'Likely sessions',
   notRidden: 'No ride',
   causes: {
@@ -41,7 +41,7 @@ export const trainingTime = {
   weeklyTitle: 'In a week',
   weeklyBody: 'The plan grows until it fills this time, and no further.',
   weeklyHours: 'Weekly hours',
-  weeklyHint: 'Leave it empty to go by your rides, which suggest {{hours}}.',
+  weeklyHint: 'Leave it empty, and the coach allows up to {{hours}}.',
   daysTitle: 'On each day',
   daysBody: 'Optional. No session will be longer. Enter 0 for a day off.',
   noLimit: 'No limit',
@@ -49,5 +49,5 @@ export const trainingTime = {
   tooFewDays: 'Leave time on at least {{min}} days.',
   saved: 'Training time saved',
   perWeek: '{{hours}} a week',
-  estimated: '{{hours}} a week, going by your rides',
+  estimated: 'Up to {{hours}} a week (estimated)',
 } as const;

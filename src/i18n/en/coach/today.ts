@@ -42,7 +42,7 @@ export const today = {
   likelyForm: 'Form {{form}}',
 
   weekTitle: 'This week',
-  weekProgress: '{{done}} of {{planned}} TSS',
+  weekProgress: '{{done}} of a {{planned}} TSS target',
   calibrating:
     'Day {{day}} of {{days}} of calibration. Ride as you normally would, and the plan rises to match.',
   formTitles: {
