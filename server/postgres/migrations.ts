@@ -4,7 +4,7 @@ import type { Pool } from 'pg';
 const MIGRATION_LOCK = 0x636f6262;
 
 /** A step's place is its number: add new ones at the end, and edit no released one. */
-const MIGRATIONS: readonly string[] = [
+const SCHEMA_STEPS: readonly string[] = [
   `CREATE TABLE groups (
      id bytea PRIMARY KEY,
      counter bigint NOT NULL DEFAULT 0,
@@ -44,9 +44,9 @@ export async function migrate(pool: Pool): Promise<void> {
     await client.query('SELECT pg_advisory_xact_lock($1)', [MIGRATION_LOCK]);
     await client.query('CREATE TABLE IF NOT EXISTS migrations (version integer PRIMARY KEY)');
     const applied = (await client.query('SELECT version FROM migrations')).rows.length;
-    if (applied > MIGRATIONS.length) throw new Error('its schema is from a newer release of this server');
-    for (let version = applied + 1; version <= MIGRATIONS.length; version++) {
-      await client.query(MIGRATIONS[version - 1]);
+    if (applied > SCHEMA_STEPS.length) throw new Error('its schema is from a newer release of this server');
+    for (let version = applied + 1; version <= SCHEMA_STEPS.length; version++) {
+      await client.query(SCHEMA_STEPS[version - 1]);
       await client.query('INSERT INTO migrations VALUES ($1)', [version]);
     }
     await client.query('COMMIT');

@@ -1,5 +1,5 @@
 import { createMemoryDisk } from '../../dev/testing/memoryDisk';
-import { MIGRATIONS } from './migrations';
+import { SCHEMA_STEPS } from './migrations';
 import { migrate, openDatabase } from './openDatabase';
 import { RECORD_REPOSITORIES } from './repositories';
 import { bikeRepository } from './repositories/bikeRepository';
@@ -17,7 +17,7 @@ test('a migration that fails leaves nothing of itself, and is tried again', asyn
 
 test('a database from a newer release is refused and left alone', async () => {
   const connection = await connect();
-  await connection.exec(`PRAGMA user_version = ${MIGRATIONS.length + 1}`);
+  await connection.exec(`PRAGMA user_version = ${SCHEMA_STEPS.length + 1}`);
   await expect(openDatabase(connection, () => [0, 'a'])).rejects.toThrow('errors.newerData');
   expect(await connection.all('SELECT name FROM sqlite_master', [])).toEqual([]);
 });

@@ -2,7 +2,7 @@ import type { Stamp } from '../domain/records/versions';
 import type { SqlConnection } from '../ports/sql';
 import { Refusal } from '../utils/refusal';
 import { createDatabase, inTransaction, type Database } from './database';
-import { MIGRATIONS } from './migrations';
+import { SCHEMA_STEPS } from './migrations';
 import { refreshRideRollups } from './rideRollups';
 
 /** Each step commits together with its number, so an interrupted upgrade resumes where it stopped. */
@@ -23,7 +23,7 @@ export async function migrate(connection: SqlConnection, steps: readonly string[
 export async function openDatabase(connection: SqlConnection, stampNow: () => Stamp): Promise<Database> {
   try {
     await connection.exec('PRAGMA busy_timeout = 10000; PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON');
-    await migrate(connection, MIGRATIONS);
+    await migrate(connection, SCHEMA_STEPS);
   } catch (cause) {
     await connection.close();
     throw cause instanceof Refusal ? cause : new Refusal('errors.databaseUnreadable', {}, { cause });

@@ -9,7 +9,7 @@ import { HISTORY } from './008_history';
 import { TRAFFIC_LOG } from './009_trafficLog';
 
 /** The schema's only source. A step's place is its number: add new ones at the end, and edit no released one. */
-export const MIGRATIONS: readonly string[] = [
+export const SCHEMA_STEPS: readonly string[] = [
   RIDER_AND_RIDES,
   ROUTES,
   WORKOUTS,

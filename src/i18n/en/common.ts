@@ -1,6 +1,5 @@
 export const common = {
   appName: 'Cobblewatt',
-  add: 'Add',
   back: 'Back',
   cancel: 'Cancel',
   close: 'Close',
@@ -8,10 +7,8 @@ export const common = {
   delete: 'Delete',
   discard: 'Discard',
   done: 'Done',
-  edit: 'Edit',
   loading: 'Loading',
   name: 'Name',
-  none: 'None',
   openSettings: 'Open settings',
   rename: 'Rename',
   retry: 'Retry',

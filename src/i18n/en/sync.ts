@@ -86,7 +86,6 @@ export const sync = {
     warning: 'Only link a device in front of you.',
     warningDetail:
       'A linked device sees all your rides and where they went. Never use a code or number that someone sends you.',
-    connecting: 'Connecting…',
     code: 'Code',
     spokenDigits: '{{name}} {{digits}}',
     showCodeBody: 'On your other device, open Profile, then Devices, and choose “Enter a code”.',
