@@ -1,5 +1,6 @@
-import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
-import type { SqlDriver, SqlValue } from '../../ports/sql';
+import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
+import type { SqlDriver } from '../../ports/sql';
+import { withBlobsAsHex } from './blobsAsHex';
 import { connectionTo } from './sqliteConnection';
 
 const LOCK_NAME = 'cobblewatt-database';
@@ -21,26 +22,10 @@ function ownDatabase(onWaiting: () => void): Promise<void> {
   }));
 }
 
-const hasBlob = (row: object): boolean => Object.values(row).some((cell) => cell instanceof Uint8Array);
-
-/** In a browser `getAllAsync` corrupts blobs when there are several rows, so those are read one by one. */
-async function allRows<Row>(
-  database: SQLiteDatabase,
-  query: string,
-  values: readonly SqlValue[],
-): Promise<Row[]> {
-  const rows = await database.getAllAsync<Row & object>(query, [...values]);
-  if (rows.length < 2 || !rows.some(hasBlob)) return rows;
-  const intact: Row[] = [];
-  for await (const row of database.getEachAsync<Row>(query, [...values])) intact.push(row);
-  return intact;
-}
-
 export const sqliteDriver: SqlDriver = {
   async open(fileName, onWaiting) {
     await ownDatabase(onWaiting);
-    const database = await openDatabaseAsync(fileName);
-    return { ...connectionTo(database), all: (query, values) => allRows(database, query, values) };
+    return withBlobsAsHex(connectionTo(await openDatabaseAsync(fileName)));
   },
   remove: (fileName) => deleteDatabaseAsync(fileName),
 };
