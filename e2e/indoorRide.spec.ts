@@ -170,6 +170,8 @@ test('acceptance 8: an hour at 200 W with FTP 250 gives NP 200, IF 0.80 and TSS 
   await passTime(page, 3600);
   await button(page, 'Return to ride').click();
   await endRide(page);
+  // The figures then come from the hour's 900 journal entries, as they would after a crash.
+  await reloadOnceWritten(page);
   for (const phrase of ['Duration 1:00:00', 'NP 200 W', 'IF 0.80', 'TSS 64', /^Z3 Tempo, .*100%$/])
     await expect(stat(page, phrase)).toBeVisible();
 });
