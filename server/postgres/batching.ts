@@ -1,8 +1,8 @@
 import type { Swap } from '../storage';
 
-// Leaves four of the pool's ten connections to reads.
-const MAX_RUNNING = 6;
-const MAX_BATCH_BYTES = 256 * 1024;
+// Few writers make large batches, and leave most of the pool to reads.
+const MAX_RUNNING = 3;
+const MAX_BATCH_BYTES = 512 * 1024;
 
 type Seq = number | null;
 

@@ -6,8 +6,6 @@ import { STATEMENTS } from './statements';
 
 const CONNECT_TIMEOUT_MS = 10_000;
 const QUERY_TIMEOUT_MS = 30_000;
-// Above this, copying a body into a batch costs more than the shared statement saves.
-const MAX_BATCHED_BLOB_BYTES = 8 * 1024;
 
 /** pg hands over a bigint as text. */
 type Int8 = string;
@@ -101,13 +99,8 @@ export async function openPostgresStorage(
       (await run<Tally>('countRequest', bytesOf(groupId), windowS))[0] ?? { count: 0, resetsInS: 0 },
 
     async swap(swap) {
-      const { groupId, expectedTag, blob } = swap;
-      if (expectedTag === null && blob.body.length <= MAX_BATCHED_BLOB_BYTES) return add(swap);
-      const written =
-        expectedTag === null
-          ? write('addBlobs', [swap])
-          : write('replaceBlob', [swap], tagToInt8(expectedTag));
-      return (await written).get(groupId) ?? null;
+      if (swap.expectedTag === null) return add(swap);
+      return (await write('replaceBlob', [swap], tagToInt8(swap.expectedTag))).get(swap.groupId) ?? null;
     },
 
     async inspect(groupId, blobId) {
