@@ -11,7 +11,8 @@ import { useRideScreen } from '../../src/hooks/ride/useRideScreen';
 
 export default function IndoorRideScreen(): ReactNode {
   const stored = useLiveCourse();
-  const isPowerFree = useLiveRide((ride) => ride?.setup.isPowerFree);
+  // A trainer that is paired later in the ride brings the other figures back.
+  const isPowerFree = useLiveRide((ride) => ride?.setup.isPowerFree && ride.distanceM === 0);
   if (!useRideScreen()) return <Screen />;
   return (
     <RideLayout

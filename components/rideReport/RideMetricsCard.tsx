@@ -15,8 +15,8 @@ function Totals({ ride }: RideMetricsCardProps): ReactNode {
   const ftpNote = ride.ftpEstimated ? t('rideReport.estimated') : undefined;
   const tssNotes = { power: ftpNote, hr: t('rideReport.fromHeartRate'), estimate: t('rideReport.estimated') };
   const hasMoved = ride.distanceM > 0;
-  const isEpic = ride.durationS >= 36_000 || format.convert('height', ride.gainM) >= 10_000;
-  const size = isEpic ? 'title' : 'stat';
+  const needsRoom = ride.durationS >= 3600 || format.convert('height', ride.gainM) >= 10_000;
+  const size = needsRoom ? 'title' : 'stat';
   return (
     <StatGrid>
       <StatTile size={size} label={t('figures.duration')} value={format.stopwatch(ride.durationS)} />
@@ -31,11 +31,23 @@ function Totals({ ride }: RideMetricsCardProps): ReactNode {
           {...format.height(ride.gainM)}
         />
       )}
-      {ride.npW !== null && <StatTile term="np" tone="primary" {...format.power(ride.npW)} />}
+      {ride.npW !== null && <StatTile size={size} term="np" tone="primary" {...format.power(ride.npW)} />}
       {ride.intensityFactor !== null && (
-        <StatTile term="if" tone="primary" value={format.number(ride.intensityFactor, 2)} note={ftpNote} />
+        <StatTile
+          size={size}
+          term="if"
+          tone="primary"
+          value={format.number(ride.intensityFactor, 2)}
+          note={ftpNote}
+        />
       )}
-      <StatTile term="tss" tone="primary" value={format.number(ride.tss)} note={tssNotes[ride.tssSource]} />
+      <StatTile
+        size={size}
+        term="tss"
+        tone="primary"
+        value={format.number(ride.tss)}
+        note={tssNotes[ride.tssSource]}
+      />
     </StatGrid>
   );
 }
