@@ -1,27 +1,25 @@
 import { utc } from '@date-fns/utc';
-import { addDays, differenceInCalendarDays, formatISO, startOfISOWeek } from 'date-fns';
+import { startOfISOWeek } from 'date-fns';
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 
 /** A calendar day as `YYYY-MM-DD`. It has no zone, so it reads the same wherever the rider travels. */
 export type LocalDate = string;
 
-const ZONELESS = { in: utc };
-
-function toLocalDate(day: Date | number): LocalDate {
-  return formatISO(day, { ...ZONELESS, representation: 'date' });
-}
+// Such a date parses as midnight UTC, where every day is equally long.
+const utcDateOf = (epochMs: number): LocalDate => new Date(epochMs).toISOString().slice(0, 10);
 
 export function localDateAt(epochMs: number, utcOffsetMin: number): LocalDate {
-  return toLocalDate(epochMs + utcOffsetMin * 60_000);
+  return utcDateOf(epochMs + utcOffsetMin * millisecondsInMinute);
 }
 
 export function shiftDate(date: LocalDate, days: number): LocalDate {
-  return toLocalDate(addDays(date, days, ZONELESS));
+  return utcDateOf(Date.parse(date) + days * millisecondsInDay);
 }
 
 export function daysBetween(from: LocalDate, to: LocalDate): number {
-  return differenceInCalendarDays(to, from, ZONELESS);
+  return (Date.parse(to) - Date.parse(from)) / millisecondsInDay;
 }
 
 export function mondayOf(date: LocalDate): LocalDate {
-  return toLocalDate(startOfISOWeek(date, ZONELESS));
+  return utcDateOf(startOfISOWeek(date, { in: utc }).getTime());
 }

@@ -1,14 +1,12 @@
-import { millisecondsInDay } from 'date-fns/constants';
-import { shiftDate, type LocalDate } from '../../utils/localDate';
+import { daysBetween, shiftDate, type LocalDate } from '../../utils/localDate';
 
 /** Days since a Monday long ago. The coach walks years of days, so it counts them as integers. */
 export type Day = number;
 
 const ORIGIN = '1900-01-01';
-const ORIGIN_MS = Date.parse(ORIGIN);
 export const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6] as const;
 
-export const dayOf = (date: LocalDate): Day => (Date.parse(date) - ORIGIN_MS) / millisecondsInDay;
+export const dayOf = (date: LocalDate): Day => daysBetween(ORIGIN, date);
 export const dateOf = (day: Day): LocalDate => shiftDate(ORIGIN, day);
 
 /** 0 is Monday. */
