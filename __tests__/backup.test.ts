@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { fileOf } from '../dev/testing/memoryPorts';
 import { draftOf, ridden } from '../dev/testing/ridden';
-import { startTestDevice } from '../dev/testing/testDevice';
+import { killDuring, startTestDevice } from '../dev/testing/testDevice';
 import { seededRandom } from '../dev/seededRandom';
 import { eraseInstallation } from '../src/services/installation';
 
@@ -32,21 +32,15 @@ const everything = ({ app }) =>
       .concat(app.db.all('SELECT hex(packed) FROM ride_samples ORDER BY id')),
   );
 
-/** Starts a restore, and kills the app at the first statement that `shouldKill` picks. */
-async function killRestore(device, bytes, shouldKill) {
-  await new Promise((killed) => {
-    device.disk.beforeStatement = (statement) => shouldKill(statement) && killed(device.disk.cutOff());
-    restore(device, bytes).then(killed);
-  });
-  device.disk.beforeStatement = undefined;
-  await device.relaunch();
-}
-
 test('an interrupted restore says so, and a second run brings exactly what was backed up', async () => {
   const { device, bytes } = await riderWith(533);
   const fresh = await startTestDevice({ rider: null });
   let rides = 0;
-  await killRestore(fresh, bytes, (statement) => statement.startsWith('INSERT INTO rides ') && ++rides > 379);
+  await killDuring(
+    fresh,
+    () => restore(fresh, bytes),
+    (statement) => statement.startsWith('INSERT INTO rides ') && ++rides > 379,
+  );
   expect(fresh.app.backupLog.getState().unfinishedRestore).toBe('mine.zip');
 
   await restore(fresh, bytes);
@@ -62,7 +56,11 @@ test('40 kills at random moments of a restore lose nothing and double nothing', 
   for (let run = 0; run < 40; run++) {
     const fresh = await startTestDevice({ rider: null });
     let statementsLeft = Math.floor(random.uniform(0, 200));
-    await killRestore(fresh, bytes, () => statementsLeft-- === 0);
+    await killDuring(
+      fresh,
+      () => restore(fresh, bytes),
+      () => statementsLeft-- === 0,
+    );
     expect(statementsLeft).toBeLessThan(0);
     await restore(fresh, bytes);
     expect(await everything(fresh)).toEqual(expected);

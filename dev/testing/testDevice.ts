@@ -45,3 +45,18 @@ export async function startTestDevice(options: TestDeviceOptions = {}): Promise<
   if (options.rider !== null) await device.app.rider.enrol(options.rider ?? TEST_RIDER);
   return device;
 }
+
+/** Starts `work`, kills the app at the first statement that `shouldKill` picks, and relaunches it. */
+export async function killDuring(
+  device: TestDevice,
+  work: () => Promise<unknown>,
+  shouldKill: (statement: string) => boolean,
+): Promise<void> {
+  await new Promise((ended, failed) => {
+    device.disk.beforeStatement = (statement): unknown =>
+      shouldKill(statement) && ended(device.disk.cutOff());
+    work().then(ended, failed);
+  });
+  device.disk.beforeStatement = undefined;
+  await device.relaunch();
+}
