@@ -31,3 +31,12 @@ test('a deleted ride’s upload records go with it', async () => {
   await device.app.rides.remove(id);
   expect(await device.app.db.all('SELECT id FROM deliveries')).toEqual([]);
 });
+
+test('a sign-in that cannot be stored keeps no token', async () => {
+  const { app, disk } = await connectedPhone();
+  disk.beforeStatement = (statement) => {
+    if (statement === 'COMMIT') throw new Error('database or disk is full');
+  };
+  await expect(app.connections.connect('activity_a')).rejects.toThrow('errors.writeFailed');
+  expect(await app.ports.secrets.get('service.activity_a.access')).toBeNull();
+});

@@ -12,6 +12,7 @@ const STANDINGS = {
   under: { icon: 'arrow-up', tone: 'primary' },
   on_target: { icon: 'checkmark', tone: 'success' },
   over: { icon: 'arrow-down', tone: 'warning' },
+  easy: { icon: 'leaf', tone: 'muted' },
   settling: { icon: 'hourglass-outline', tone: 'muted' },
   silent: { icon: 'remove', tone: 'muted' },
 } as const;
@@ -21,6 +22,8 @@ interface TargetGaugeProps {
   actual: number | null;
   /** The reading lags behind the effort, so it is too soon to correct the rider. */
   isSettling: boolean;
+  /** Nobody needs pushing in a cool-down. */
+  mayGoEasy: boolean;
   measure(value: number): Measure;
   scale: number;
 }
@@ -41,13 +44,15 @@ export function TargetGauge({
   range: { low, high },
   actual,
   isSettling,
+  mayGoEasy,
   measure,
   scale,
 }: TargetGaugeProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const palette = usePalette();
-  const standing = standingOf(actual, { low, high }, isSettling);
+  const measured = standingOf(actual, { low, high }, isSettling);
+  const standing = mayGoEasy && measured === 'under' ? 'easy' : measured;
   const { icon, tone } = STANDINGS[standing];
   const needlePct = clamp((1 + ((actual ?? 0) - low) / Math.max(1, high - low)) / 3, 0.01, 0.99) * 100;
   return (

@@ -118,6 +118,7 @@ function RunningStep(props: StepProps): ReactNode {
           range={range}
           actual={actual}
           isSettling={guidance === 'heart_rate' && current.offsetS < HR_SETTLES_WITHIN_S}
+          mayGoEasy={current.step.type === 'cooldown'}
           measure={guidance === 'power' ? format.power : format.heartRate}
           scale={scale}
         />

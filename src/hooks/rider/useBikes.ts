@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { bikeSchema, type Bike } from '../../domain/records/bike';
 import type { RiddenBike } from '../../services/rider/bikeService';
+import { Refusal } from '../../utils/refusal';
 import { nameField } from '../formFields';
 import { useAction, type Action } from '../useAction';
 import { useApp } from '../useApp';
@@ -27,7 +28,7 @@ interface BikeEditor {
 
 /** Edits that bike, or adds one. `onDone` is given a bike that was just added. */
 export function useBikeEditor(bike: Bike | undefined, onDone: (added?: Bike) => void): BikeEditor {
-  const { bikes } = useApp();
+  const { bikes, recording } = useApp();
   const form = useForm({
     resolver: zodResolver(bikeSchema.omit({ id: true }).extend({ name: nameField() })),
     defaultValues: {
@@ -46,6 +47,8 @@ export function useBikeEditor(bike: Bike | undefined, onDone: (added?: Bike) => 
       })(),
     ),
     remove: useAction(async () => {
+      // The ride is scored at Save, when it must still be known whether this is an e-bike.
+      if (bike && recording.snapshot()?.setup.bikeId === bike.id) throw new Refusal('bikes.inUse');
       if (bike) await bikes.remove(bike.id);
       onDone();
     }),

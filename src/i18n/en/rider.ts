@@ -53,6 +53,7 @@ export const bikes = {
   usage_zero: 'Not ridden yet',
   delete: 'Delete bike',
   deleteTitle: 'Delete {{name}}?',
+  inUse: 'Your current ride is on this bike. Save or discard the ride first.',
   deleteBody: 'Its rides stay in History, without a bike.',
 } as const;
 

@@ -132,6 +132,7 @@ export const workouts = {
       under: '{{actual}} · Push on',
       on_target: '{{actual}} · On target',
       over: '{{actual}} · Ease off',
+      easy: '{{actual}} · Easy',
       settling: '{{actual}} · Settling',
       silent: 'No reading',
     },

@@ -74,7 +74,13 @@ export function createConnectionService({ db, deviceId, secrets, services }: Nee
       const connection = { service: id, tokenRef: tokenRefOf(id), autoUpload: id !== 'route_service' };
       await inTurn[id](async () => {
         await vault.keep(connection.tokenRef, tokens);
-        await db.write((tx) => connectionRepository.signedIn(tx, connection));
+        await db
+          .write((tx) => connectionRepository.signedIn(tx, connection))
+          .catch(async (error: unknown) => {
+            // With no connection, nothing would ever erase them.
+            await vault.erase(connection.tokenRef);
+            throw error;
+          });
       });
       return true;
     },
