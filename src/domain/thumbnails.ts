@@ -1,5 +1,5 @@
 import simplify from 'simplify-js';
-import type { Position } from './geo';
+import { RADIANS, wrapDegrees, type Position } from './geo';
 import { MAX_REAL_POWER_W } from './metrics/power';
 import type { RideFacts } from './records/ride';
 import type { WorkoutStep } from './records/workout';
@@ -24,11 +24,11 @@ export function outlineThumbnail(parts: readonly (readonly Position[])[]): strin
   const lines = parts.filter((part) => part.length > 1);
   if (lines.length === 0) return null;
   const origin = lines[0][0];
-  const eastScale = Math.cos((origin.lat * Math.PI) / 180);
+  const eastScale = Math.cos(origin.lat * RADIANS);
   const box = { left: 0, right: 0, top: 0, bottom: 0 };
   const flattened = lines.map((line) =>
     line.map(({ lat, lon }) => {
-      const x = (((lon - origin.lon + 540) % 360) - 180) * eastScale;
+      const x = wrapDegrees(lon - origin.lon) * eastScale;
       const y = origin.lat - lat;
       box.left = Math.min(box.left, x);
       box.right = Math.max(box.right, x);

@@ -1,6 +1,6 @@
 import CheapRuler from 'cheap-ruler';
 import { z } from 'zod';
-import type { Position } from '../geo';
+import { RADIANS, type Position } from '../geo';
 import type { CourseIndex, CourseMatch, Direction } from './courseIndex';
 
 const OFF_COURSE_M = 50;
@@ -59,7 +59,7 @@ function stride(follower: Follower, point: TrackPoint): Follower {
   const ruler = new CheapRuler(point.lat, 'meters');
   const strideM = ruler.distance([anchor.lon, anchor.lat], [point.lon, point.lat]);
   if (strideM < STRIDE_M) return follower;
-  const bearing = (ruler.bearing([anchor.lon, anchor.lat], [point.lon, point.lat]) * Math.PI) / 180;
+  const bearing = ruler.bearing([anchor.lon, anchor.lat], [point.lon, point.lat]) * RADIANS;
   return {
     ...follower,
     anchor: point,

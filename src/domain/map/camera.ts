@@ -1,7 +1,8 @@
 import { clamp } from '../../utils/numbers';
+import { RADIANS } from '../geo';
 import { riderPlace, type MapContent } from './content';
 import { createLens, type Camera, type Size } from './lens';
-import { eastOf, metresPerUnitAt, RADIANS, type Place } from './mercator';
+import { eastOf, metresPerUnitAt, type Place } from './mercator';
 import { heightAlong, placeAt, type TrailView } from './trail';
 
 const FLAT = { anchor: 0.5, headingDeg: 0, pitchDeg: 0, lift: 0, floorM: 0 };

@@ -1,4 +1,4 @@
-import type { Position } from '../geo';
+import { wrapDegrees, type Position } from '../geo';
 import type { Segment, Surface } from '../records/route';
 import { eastingOf, northingOf, type Place } from './mercator';
 import { heightAlong, type TrailView } from './trail';
@@ -37,8 +37,7 @@ export function riderPlace({ course, progressM, track, marker }: MapContent): Pl
   return { x: eastingOf(marker.lon), y: northingOf(marker.lat), z: z ?? 0 };
 }
 
-const turnBetween = (fromDeg: number, toDeg: number): number =>
-  ((((toDeg - fromDeg) % 360) + 540) % 360) - 180;
+const turnBetween = (fromDeg: number, toDeg: number): number => wrapDegrees(toDeg - fromDeg);
 
 /** Part of the way from one fix to the next, turning the short way round. */
 export function markerBetween(from: MapMarker, to: MapMarker, share: number): MapMarker {

@@ -1,4 +1,5 @@
-import { eastOf, RADIANS, type Place } from './mercator';
+import { RADIANS } from '../geo';
+import { eastOf, type Place } from './mercator';
 
 export interface Size {
   width: number;

@@ -1,10 +1,9 @@
 import { clamp } from '../../utils/numbers';
-import type { Position } from '../geo';
+import { compassHeading, RADIANS, type Position } from '../geo';
 
 // The map's plane is Web Mercator, as satellite tiles are. One unit is a metre at the equator.
 const EARTH_RADIUS_M = 6_378_137;
 const MAX_LAT = 85;
-export const RADIANS = Math.PI / 180;
 export const WORLD_WIDTH = 2 * Math.PI * EARTH_RADIUS_M;
 
 /** East, north, and metres above the sea. */
@@ -35,5 +34,5 @@ export function positionOf({ x, y }: Pick<Place, 'x' | 'y'>): Position {
 /** Degrees clockwise from north. */
 export function bearingBetween(from: Position, to: Position): number {
   const east = eastOf(eastingOf(to.lon), eastingOf(from.lon));
-  return (Math.atan2(east, northingOf(to.lat) - northingOf(from.lat)) / RADIANS + 360) % 360;
+  return compassHeading(east, northingOf(to.lat) - northingOf(from.lat));
 }

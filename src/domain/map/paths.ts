@@ -1,5 +1,6 @@
+import { RADIANS } from '../geo';
 import { clipToView, seenBetween, type Lens, type ScreenPoint, type Seen } from './lens';
-import { metresPerUnitAt, RADIANS } from './mercator';
+import { metresPerUnitAt } from './mercator';
 
 // A road lies flat, so it looks thinner where it runs across the view.
 const FORESHORTENING = 0.55;

@@ -1,9 +1,9 @@
-import type { Position } from '../geo';
+import { RADIANS, type Position } from '../geo';
 import { adjusted } from './camera';
 import type { MapContent } from './content';
 import { createLens, type Camera, type Size } from './lens';
 import { linesInView, type MapLine } from './lines';
-import { metresPerUnitAt, positionOf, RADIANS, WORLD_WIDTH, type Place } from './mercator';
+import { metresPerUnitAt, positionOf, WORLD_WIDTH, type Place } from './mercator';
 
 const TILE_PX = 256;
 const MAX_PITCH_DEG = 60;

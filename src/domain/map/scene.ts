@@ -1,7 +1,8 @@
+import { RADIANS } from '../geo';
 import { riderPlace, type MapContent } from './content';
 import { screenPointOf, type Lens, type ScreenPoint } from './lens';
 import { linesInView, type MapLine } from './lines';
-import { RADIANS, type Place } from './mercator';
+import { type Place } from './mercator';
 import { chevronsPath, footOf, gridPath, linePath, postsPath, ribbonPath, wallPath } from './paths';
 import { placeAt } from './trail';
 

@@ -1,5 +1,5 @@
 import { clamp, lastIndexAtMost } from '../../utils/numbers';
-import type { Position } from '../geo';
+import { compassHeading, RADIANS, wrapDegrees, type Position } from '../geo';
 import type { Route, Segment } from '../records/route';
 import type { RoutePoints } from './points';
 import { climbOver, heightsForGrades, riddenHeights, valueAt, type Graph } from './relief';
@@ -33,8 +33,6 @@ export function buildCourse(route: Route, points: RoutePoints): Course {
   };
 }
 
-const wrapped = (lon: number): number => (lon > 180 ? lon - 360 : lon < -180 ? lon + 360 : lon);
-
 /** The place that far along. Distances beyond either end give that end. */
 export function pointAt({ length, lat, lon, elevationM, distanceM }: RoutePoints, atM: number): CoursePoint {
   const from = clamp(lastIndexAtMost(distanceM, atM), 0, length - 2);
@@ -42,13 +40,12 @@ export function pointAt({ length, lat, lon, elevationM, distanceM }: RoutePoints
   const spanM = distanceM[to] - distanceM[from];
   const share = spanM > 0 ? clamp((atM - distanceM[from]) / spanM, 0, 1) : 0;
   const north = lat[to] - lat[from];
-  const east = wrapped(lon[to] - lon[from]);
-  const heading = Math.atan2(east * Math.cos((lat[from] * Math.PI) / 180), north);
+  const east = wrapDegrees(lon[to] - lon[from]);
   return {
     lat: lat[from] + north * share,
-    lon: wrapped(lon[from] + east * share),
+    lon: wrapDegrees(lon[from] + east * share),
     elevationM: elevationM[from] + (elevationM[to] - elevationM[from]) * share,
-    headingDeg: ((heading * 180) / Math.PI + 360) % 360,
+    headingDeg: compassHeading(east * Math.cos(lat[from] * RADIANS), north),
   };
 }
 

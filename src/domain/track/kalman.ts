@@ -1,5 +1,5 @@
 import CheapRuler from 'cheap-ruler';
-import type { Position } from '../geo';
+import { compassHeading, RADIANS, wrapDegrees, type Position } from '../geo';
 import type { Fix } from './fix';
 
 /** In m²/s³. */
@@ -10,7 +10,6 @@ const BEST_ACCURACY_M = 3;
 const UNSTATED_ACCURACY_M = 15;
 /** Chi-squared on two axes: one honest fix in a thousand lies further out. */
 const WILD_INNOVATION = 13.8;
-const RADIANS = Math.PI / 180;
 
 export interface Velocity {
   eastMs: number;
@@ -26,15 +25,12 @@ export interface Estimate extends Position, Velocity {
 
 type Measured = Pick<Fix, 'lat' | 'lon' | 'accuracyM'>;
 
-const wrapped = (degrees: number): number => ((degrees + 540) % 360) - 180;
-
 export const errorOf = ({ accuracyM }: Measured): number =>
   Math.max(BEST_ACCURACY_M, accuracyM ?? UNSTATED_ACCURACY_M);
 
 export const speedOf = ({ eastMs, northMs }: Velocity): number => Math.hypot(eastMs, northMs);
 
-export const headingOf = ({ eastMs, northMs }: Velocity): number =>
-  (Math.atan2(eastMs, northMs) / RADIANS + 360) % 360;
+export const headingOf = ({ eastMs, northMs }: Velocity): number => compassHeading(eastMs, northMs);
 
 export function velocityOf(speedMs: number, headingDeg: number): Velocity {
   const angle = headingDeg * RADIANS;
@@ -43,12 +39,12 @@ export function velocityOf(speedMs: number, headingDeg: number): Velocity {
 
 export function moved({ lat, lon }: Position, eastM: number, northM: number): Position {
   const { kx, ky } = new CheapRuler(lat, 'meters');
-  return { lat: lat + northM / ky, lon: wrapped(lon + eastM / kx) };
+  return { lat: lat + northM / ky, lon: wrapDegrees(lon + eastM / kx) };
 }
 
 function offsetTo(from: Position, to: Position): { eastM: number; northM: number } {
   const { kx, ky } = new CheapRuler(from.lat, 'meters');
-  return { eastM: wrapped(to.lon - from.lon) * kx, northM: (to.lat - from.lat) * ky };
+  return { eastM: wrapDegrees(to.lon - from.lon) * kx, northM: (to.lat - from.lat) * ky };
 }
 
 export function firstEstimate(fix: Measured, velocity: Velocity | null): Estimate {
